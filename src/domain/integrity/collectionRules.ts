@@ -1,0 +1,91 @@
+import { groupBy } from '../groupBy';
+import { MIN_YEAR } from '../limits';
+import type { Link, Relationship } from '../schemas/connectionSchemas';
+import type { WorldLocation } from '../schemas/entrySchemas';
+import type { CollectionName, WorldCollections } from '../schemas/worldSchemas';
+import { toMatchKey } from '../text';
+import { doPeriodsOverlap, getConnectionPeriod } from '../years';
+
+/** Returns a key that is equal for relationships with the same unordered pair and label. */
+export function getRelationshipKey({
+  sourceCharacterId,
+  targetCharacterId,
+  label,
+}: Pick<Relationship, 'sourceCharacterId' | 'targetCharacterId' | 'label'>): string {
+  const pairKey =
+    sourceCharacterId < targetCharacterId
+      ? `${sourceCharacterId}\n${targetCharacterId}`
+      : `${targetCharacterId}\n${sourceCharacterId}`;
+  return `${pairKey}\n${toMatchKey(label)}`;
+}
+
+export function getLinkKey({ fromId, toId }: Pick<Link, 'fromId' | 'toId'>): string {
+  return `${fromId}\n${toId}`;
+}
+
+function hasDuplicates(keys: readonly (string | number)[]): boolean {
+  return new Set(keys).size < keys.length;
+}
+
+function hasOverlappingPeriods(relationships: readonly Relationship[]): boolean {
+  const periods = relationships
+    .map(getConnectionPeriod)
+    .sort((first, second) => (first.startYear ?? MIN_YEAR) - (second.startYear ?? MIN_YEAR));
+  return periods.some((period, index) => {
+    const nextPeriod = periods[index + 1];
+    return nextPeriod !== undefined && doPeriodsOverlap(period, nextPeriod);
+  });
+}
+
+function hasRepeatedRelationship(relationships: readonly Relationship[]): boolean {
+  const groups = [...groupBy(relationships, getRelationshipKey).values()];
+  return groups.some((group) => group.length > 1 && hasOverlappingPeriods(group));
+}
+
+/** A location is in or under a cycle exactly when it is unreachable from the top level. */
+function hasLocationCycle(locations: readonly WorldLocation[]): boolean {
+  const childrenByParentId = groupBy(locations, (location) => location.locationId);
+  const reachableLocations = new Set(childrenByParentId.get(null));
+  for (const location of reachableLocations) {
+    childrenByParentId.get(location.id)?.forEach((child) => reachableLocations.add(child));
+  }
+  return reachableLocations.size < locations.length;
+}
+
+const COLLECTION_RULES: {
+  [Name in CollectionName]?: {
+    isViolated: (records: WorldCollections[Name]) => boolean;
+    message: string;
+  };
+} = {
+  links: {
+    isViolated: (links) => hasDuplicates(links.map(getLinkKey)),
+    message: 'These two entries are already linked',
+  },
+  relationships: {
+    isViolated: hasRepeatedRelationship,
+    message:
+      'These two already have this relationship. Use another label, or years that don’t overlap.',
+  },
+  chartPositions: {
+    isViolated: (positions) => hasDuplicates(positions.map((position) => position.characterId)),
+    message: 'A character can be on the chart only once',
+  },
+  locations: {
+    isViolated: hasLocationCycle,
+    message: 'A location can’t be inside itself or inside one of its own places',
+  },
+  eras: {
+    isViolated: (eras) => hasDuplicates(eras.map((era) => era.startYear)),
+    message: 'Another era already starts in this year',
+  },
+};
+
+/** Returns the user's message for the rule that `records` violate as a whole, or null. */
+export function findCollectionViolation<Name extends CollectionName>(
+  collectionName: Name,
+  records: WorldCollections[Name],
+): string | null {
+  const rule = COLLECTION_RULES[collectionName];
+  return rule?.isViolated(records) ? rule.message : null;
+}

@@ -1,0 +1,20 @@
+import type { Entry, WorldLocation } from '../schemas/entrySchemas';
+import type { World } from '../schemas/worldSchemas';
+import { getEntry, listEntries } from './entryQueries';
+
+/** Returns the locations that contain `entry`, outermost first. */
+export function listAncestorLocations(world: World, entry: Entry): WorldLocation[] {
+  const ancestors: WorldLocation[] = [];
+  let { locationId } = entry;
+  while (locationId !== null) {
+    const location = getEntry(world, 'location', locationId);
+    ancestors.push(location);
+    locationId = location.locationId;
+  }
+  return ancestors.reverse();
+}
+
+/** Returns the entries directly inside `locationId`, including child locations. */
+export function listEntriesAtLocation(world: World, locationId: string): Entry[] {
+  return listEntries(world).filter((entry) => entry.locationId === locationId);
+}

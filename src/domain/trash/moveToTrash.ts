@@ -1,0 +1,63 @@
+import { putEntries } from '../mutations/entryMutations';
+import { removeRecordsWithoutCascade } from '../mutations/recordMutations';
+import { listEntries } from '../queries/entryQueries';
+import type { Entry } from '../schemas/entrySchemas';
+import type { TrashRecord } from '../schemas/trashSchemas';
+import { COLLECTION_NAMES, type World } from '../schemas/worldSchemas';
+import { requiresAnyId } from './trashRecords';
+
+/** Sets each `locationId` and `mapId` with an end in `ids` to null, and trashes its value. */
+function clearOptionalReferences(world: World, ids: ReadonlySet<string>): World {
+  const trashRecords = [...world.trashRecords];
+  const changedEntries: Entry[] = [];
+
+  for (const storedEntry of listEntries(world)) {
+    const entryId = storedEntry.id;
+    let entry = storedEntry;
+    if (entry.locationId !== null && (ids.has(entryId) || ids.has(entry.locationId))) {
+      trashRecords.push({ kind: 'locationId', record: { entryId, targetId: entry.locationId } });
+      entry = { ...entry, locationId: null };
+    }
+    if (
+      entry.type === 'location' &&
+      entry.mapId !== null &&
+      (ids.has(entryId) || ids.has(entry.mapId))
+    ) {
+      trashRecords.push({ kind: 'mapId', record: { entryId, targetId: entry.mapId } });
+      entry = { ...entry, mapId: null };
+    }
+    if (entry !== storedEntry) {
+      changedEntries.push(entry);
+    }
+  }
+  return { ...putEntries(world, changedEntries), trashRecords };
+}
+
+function listTrashCandidates(world: World, deletedAt: number): TrashRecord[] {
+  return [
+    ...listEntries(world).map((record) => ({ kind: 'entry' as const, record, deletedAt })),
+    ...world.maps.map((record) => ({ kind: 'map' as const, record, deletedAt })),
+    ...world.memberships.map((record) => ({ kind: 'membership' as const, record })),
+    ...world.links.map((record) => ({ kind: 'link' as const, record })),
+    ...world.relationships.map((record) => ({ kind: 'relationship' as const, record })),
+    ...world.chartPositions.map((record) => ({ kind: 'chartPosition' as const, record })),
+    ...world.pins.map((record) => ({ kind: 'pin' as const, record })),
+  ];
+}
+
+/** Moves the entries and maps in `subjectIds` to the trash, with all of their connections. */
+export function moveToTrash(world: World, subjectIds: readonly string[], deletedAt: number): World {
+  const ids = new Set(subjectIds);
+  let updatedWorld = clearOptionalReferences(world, ids);
+
+  const trashRecords = listTrashCandidates(updatedWorld, deletedAt).filter((candidate) =>
+    requiresAnyId(candidate, ids),
+  );
+  const removedRecords = new Set<object>(trashRecords.map(({ record }) => record));
+  for (const collectionName of COLLECTION_NAMES) {
+    updatedWorld = removeRecordsWithoutCascade(updatedWorld, collectionName, (record) =>
+      removedRecords.has(record),
+    );
+  }
+  return { ...updatedWorld, trashRecords: [...updatedWorld.trashRecords, ...trashRecords] };
+}
