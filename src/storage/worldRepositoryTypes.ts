@@ -1,6 +1,7 @@
 import type { WorldMutation } from '../domain/mutations/mutation';
 import type { EntryCounts } from '../domain/queries/entryQueries';
 import type { World } from '../domain/schemas/worldSchemas';
+import type { DraftStore } from './drafts/draftStore';
 
 export type LoadFailure = 'missing' | 'unreadable' | 'newerVersion';
 
@@ -18,6 +19,7 @@ export interface WorldSummary {
 }
 
 export interface WorldRepository {
+  drafts: DraftStore;
   /** Completes or rolls back the operations that an earlier process left unfinished. */
   completePendingOperations(): Promise<void>;
   /** Returns the worlds, most recently edited first, without reading any segment. */

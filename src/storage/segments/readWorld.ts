@@ -1,0 +1,105 @@
+import * as z from 'zod';
+
+import { InvalidWorldError, NewerVersionError } from '../../domain/errors';
+import { COLLECTION_NAMES, type World } from '../../domain/schemas/worldSchemas';
+import { assertSupportedVersion, parseWorldDocument } from '../../domain/worldDocument';
+import type { Services } from '../../services/services';
+import { getRootKey } from '../storageLayout';
+import type { LoadFailure } from '../worldRepositoryTypes';
+import { assertImagePaths } from './assertImagePaths';
+import type { RecordGroups, StoredWorld } from './storedWorld';
+
+type StoredWorldResult = { status: 'loaded'; storedWorld: StoredWorld } | { status: LoadFailure };
+type JsonObject = Record<string, unknown>;
+
+const segmentSchema = z.looseObject({});
+const rootSchema = z.looseObject({ segmentKeys: z.array(z.string()) });
+
+function getUnparsedRecords(value: JsonObject, collectionName: string): unknown[] {
+  const records = value[collectionName];
+  if (!Array.isArray(records)) {
+    throw new InvalidWorldError(`stored collection ${collectionName} is not an array`);
+  }
+  return records;
+}
+
+function mergeCollections(values: readonly JsonObject[]): JsonObject {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      values.flatMap((value) => getUnparsedRecords(value, name)),
+    ]),
+  );
+}
+
+/** Returns a function that yields the validated records of each value, called in merge order. */
+function createRecordCursor(world: World): (value: JsonObject) => RecordGroups {
+  const offsets = new Map<string, number>();
+  return (value) => {
+    const groups: RecordGroups = {};
+    for (const name of COLLECTION_NAMES) {
+      const start = offsets.get(name) ?? 0;
+      const end = start + getUnparsedRecords(value, name).length;
+      groups[name] = world[name].slice(start, end);
+      offsets.set(name, end);
+    }
+    return groups;
+  };
+}
+
+/** Merges a root with its segments and validates the result. Rejects if any part is invalid. */
+export async function parseStoredWorld(
+  worldId: string,
+  rootText: string,
+  readSegmentText: (segmentKey: string) => Promise<string | null>,
+): Promise<StoredWorld> {
+  const rootJson: unknown = JSON.parse(rootText);
+  assertSupportedVersion(rootJson);
+  const root = rootSchema.parse(rootJson);
+  const segments = await Promise.all(
+    root.segmentKeys.map(async (key) => {
+      const segmentText = await readSegmentText(key);
+      if (segmentText === null) {
+        throw new InvalidWorldError(`segment ${key} is missing`);
+      }
+      return { key, value: segmentSchema.parse(JSON.parse(segmentText)) };
+    }),
+  );
+
+  const collections = mergeCollections([...segments.map(({ value }) => value), root]);
+  const world = parseWorldDocument({ ...root, ...collections });
+  if (world.id !== worldId) {
+    throw new InvalidWorldError(`world.id ${world.id} differs from worldId ${worldId}`);
+  }
+  assertImagePaths(world, [world]);
+
+  const takeRecords = createRecordCursor(world);
+  return {
+    world,
+    rootText,
+    segments: segments.map(({ key, value }) => ({ key, records: takeRecords(value) })),
+    rootRecords: takeRecords(root),
+  };
+}
+
+export function toLoadFailure(error: unknown): LoadFailure {
+  return error instanceof NewerVersionError ? 'newerVersion' : 'unreadable';
+}
+
+/** Reads `worldId` from the key-value store. It never rejects and never writes. */
+export async function readWorld(services: Services, worldId: string): Promise<StoredWorldResult> {
+  const { keyValueStore } = services;
+  try {
+    const rootText = await keyValueStore.getItem(getRootKey(worldId));
+    if (rootText === null) {
+      return { status: 'missing' };
+    }
+    const storedWorld = await parseStoredWorld(worldId, rootText, (key) =>
+      keyValueStore.getItem(key),
+    );
+    return { status: 'loaded', storedWorld };
+  } catch (error) {
+    services.logError(error);
+    return { status: toLoadFailure(error) };
+  }
+}
