@@ -1,11 +1,17 @@
 import type { Services } from '../services/services';
 import { listMarkedWorldIds } from './pendingOperations';
 import { inspectRoot } from './segments/inspectRoot';
+import { listSnapshots } from './snapshots/readSnapshots';
 import { listRootWorldIds, SNAPSHOTS_DIRECTORY } from './storageLayout';
 import { createIndexRow, readIndex, writeIndex, type IndexRow } from './worldIndex';
 import type { WorldSummary } from './worldRepositoryTypes';
 
-function createUnknownRow(worldId: string): IndexRow {
+/** Describes a world that has neither a readable root nor an index row. */
+async function rebuildIndexRow(services: Services, worldId: string): Promise<IndexRow> {
+  const [newestSnapshot] = await listSnapshots(services, worldId);
+  if (newestSnapshot) {
+    return createIndexRow(newestSnapshot.world, newestSnapshot.entryCounts);
+  }
   return {
     id: worldId,
     name: 'Unknown world',
@@ -38,7 +44,7 @@ export async function listWorlds(services: Services): Promise<WorldSummary[]> {
     const { header, loadFailure } = await inspectRoot(services, worldId, storedKeys);
     const row = header
       ? createIndexRow(header.world, header.entryCounts)
-      : (indexRows.find(({ id }) => id === worldId) ?? createUnknownRow(worldId));
+      : (indexRows.find(({ id }) => id === worldId) ?? (await rebuildIndexRow(services, worldId)));
     rows.push(row);
     summaries.push({ ...row, loadFailure });
   }

@@ -1,6 +1,9 @@
 import { getImageDirectory } from '../domain/imagePaths';
+import type { World } from '../domain/schemas/worldSchemas';
 import type { Services } from '../services/services';
 import { inspectRoot } from './segments/inspectRoot';
+import type { StoredWorld } from './segments/storedWorld';
+import { writeWorld } from './segments/writeWorld';
 import {
   DAMAGED_DATA_DIRECTORY,
   DRAFTS_DIRECTORY,
@@ -16,7 +19,7 @@ import { removeIndexRow } from './worldIndex';
  * A world with a marker does not exist, whatever else is stored for it. Writing the marker commits
  * a deletion, and removing it commits an addition. The file is empty, so it fits on a full disk.
  */
-export async function writeMarker(services: Services, worldId: string): Promise<void> {
+async function writeMarker(services: Services, worldId: string): Promise<void> {
   try {
     await services.documentFiles.writeText(`${MARKERS_DIRECTORY}/${worldId}`, '');
   } catch (error) {
@@ -26,7 +29,7 @@ export async function writeMarker(services: Services, worldId: string): Promise<
   }
 }
 
-export function removeMarker(services: Services, worldId: string): Promise<void> {
+function removeMarker(services: Services, worldId: string): Promise<void> {
   return services.documentFiles.remove(`${MARKERS_DIRECTORY}/${worldId}`);
 }
 
@@ -35,7 +38,7 @@ export function listMarkedWorldIds(services: Services): Promise<string[]> {
 }
 
 /** Removes every key and file of a marked world, and the marker last. It is idempotent. */
-export async function removeMarkedWorld(services: Services, worldId: string): Promise<void> {
+async function removeMarkedWorld(services: Services, worldId: string): Promise<void> {
   const { keyValueStore, documentFiles } = services;
   // Files come first: on a full disk, the database needs free space even to remove a key.
   await documentFiles.remove(getImageDirectory(worldId));
@@ -48,6 +51,33 @@ export async function removeMarkedWorld(services: Services, worldId: string): Pr
   }
   await removeIndexRow(services, worldId);
   await removeMarker(services, worldId);
+}
+
+/** Stores a new world and its images under a marker, and rolls both back on failure. */
+export async function insertWorld(
+  services: Services,
+  world: World,
+  writeImages?: () => Promise<void>,
+): Promise<StoredWorld> {
+  if ((await services.keyValueStore.getItem(getRootKey(world.id))) !== null) {
+    throw new Error(`world ${world.id} already exists`);
+  }
+  await writeMarker(services, world.id);
+  try {
+    await writeImages?.();
+    const storedWorld = await writeWorld(services, null, world);
+    await removeMarker(services, world.id);
+    return storedWorld;
+  } catch (error) {
+    await removeMarkedWorld(services, world.id).catch(services.logError);
+    throw error;
+  }
+}
+
+/** Resolves once the marker is written; the next launch removes whatever this call cannot. */
+export async function removeWorld(services: Services, worldId: string): Promise<void> {
+  await writeMarker(services, worldId);
+  await removeMarkedWorld(services, worldId).catch(services.logError);
 }
 
 /** A damaged world keeps all of its segments, because they can hold its only remaining text. */

@@ -1,6 +1,7 @@
+import type { TaskControl } from '../domain/longTask';
 import type { WorldMutation } from '../domain/mutations/mutation';
 import type { EntryCounts } from '../domain/queries/entryQueries';
-import type { World } from '../domain/schemas/worldSchemas';
+import type { World, WorldDetails } from '../domain/schemas/worldSchemas';
 import type { DraftStore } from './drafts/draftStore';
 
 export type LoadFailure = 'missing' | 'unreadable' | 'newerVersion';
@@ -16,6 +17,19 @@ export interface WorldSummary {
   entryCounts: EntryCounts;
   /** Set if the world is known not to load. The other fields are then its last known values. */
   loadFailure: LoadFailure | null;
+}
+
+export interface SnapshotSummary {
+  id: string;
+  createdAt: number;
+  world: WorldDetails;
+  entryCounts: EntryCounts;
+}
+
+export interface SnapshotCopyOptions {
+  /** The name of the new world. */
+  name: string;
+  control?: TaskControl;
 }
 
 export interface WorldRepository {
@@ -34,4 +48,19 @@ export interface WorldRepository {
   updateWorld(worldId: string, mutation: WorldMutation): Promise<World>;
   /** Removes the world with its images, snapshots and drafts. */
   deleteWorld(worldId: string): Promise<void>;
+  /** Calls `listener` after each load or save, which `runMaintenance` should follow. */
+  subscribe(listener: () => void): () => void;
+  /**
+   * Writes a snapshot of each world that was loaded or saved since its last one, and removes unused
+   * image files. It never rejects: a failed snapshot is logged and retried by the next call.
+   */
+  runMaintenance(): Promise<void>;
+  /** Returns the snapshots of `worldId`, newest first. */
+  listSnapshots(worldId: string): Promise<SnapshotSummary[]>;
+  /** Returns the newest snapshot that loads completely, or null. */
+  findValidSnapshot(worldId: string): Promise<SnapshotSummary | null>;
+  /** Replaces a missing or unreadable world with a snapshot, and keeps the damaged values in files. */
+  recoverWorld(worldId: string, snapshotId: string): Promise<void>;
+  /** Adds a snapshot as a new world that shares no id and no image file with `worldId`. */
+  copySnapshot(worldId: string, snapshotId: string, options: SnapshotCopyOptions): Promise<World>;
 }

@@ -9,7 +9,8 @@ import type { LoadFailure } from '../worldRepositoryTypes';
 import { assertImagePaths } from './assertImagePaths';
 import type { RecordGroups, StoredWorld } from './storedWorld';
 
-type StoredWorldResult = { status: 'loaded'; storedWorld: StoredWorld } | { status: LoadFailure };
+export type StoredWorldResult =
+  { status: 'loaded'; storedWorld: StoredWorld } | { status: LoadFailure };
 type JsonObject = Record<string, unknown>;
 
 const segmentSchema = z.looseObject({});

@@ -1,0 +1,74 @@
+import { copyWorld } from '../../domain/copyWorld';
+import { createYieldPoint } from '../../domain/longTask';
+import { updateWorldDetails } from '../../domain/mutations/worldMutations';
+import type { Services } from '../../services/services';
+import { insertWorld } from '../pendingOperations';
+import { readWorld } from '../segments/readWorld';
+import type { StoredWorld } from '../segments/storedWorld';
+import { writeWorld } from '../segments/writeWorld';
+import {
+  DAMAGED_DATA_DIRECTORY,
+  filterSegmentKeys,
+  getCopyFileName,
+  getRootKey,
+} from '../storageLayout';
+import type { SnapshotCopyOptions } from '../worldRepositoryTypes';
+import { readSnapshot } from './readSnapshots';
+
+/** Copies each value of `worldId` that the key-value store can still read into a file. */
+async function preserveDamagedValues(services: Services, worldId: string): Promise<void> {
+  const { keyValueStore, documentFiles } = services;
+  const directory = `${DAMAGED_DATA_DIRECTORY}/${worldId}/${services.getTime()}`;
+  const segmentKeys = filterSegmentKeys(await keyValueStore.getAllKeys(), worldId);
+  for (const key of [getRootKey(worldId), ...segmentKeys]) {
+    const value = await keyValueStore.getItem(key).catch(services.logError);
+    if (value) {
+      await documentFiles.writeText(`${directory}/${getCopyFileName(key)}`, value);
+    }
+  }
+}
+
+/** Replaces a missing or unreadable world with a snapshot. A world that loads is left as it is. */
+export async function recoverWorld(
+  services: Services,
+  worldId: string,
+  snapshotId: string,
+): Promise<StoredWorld> {
+  const result = await readWorld(services, worldId);
+  if (result.status === 'loaded') {
+    return result.storedWorld;
+  }
+  if (result.status === 'newerVersion') {
+    throw new Error(`cannot recover world ${worldId} with load status ${result.status}`);
+  }
+  const world = await readSnapshot(services, worldId, snapshotId);
+  await preserveDamagedValues(services, worldId);
+  return writeWorld(services, null, world);
+}
+
+/** Stores a snapshot as a new world with its own image files. A missing image stays missing. */
+export async function copySnapshot(
+  services: Services,
+  worldId: string,
+  snapshotId: string,
+  { name, control }: SnapshotCopyOptions,
+): Promise<StoredWorld> {
+  const files = services.documentFiles;
+  const source = await readSnapshot(services, worldId, snapshotId);
+  const { world, imagePathMapping } = copyWorld(source, services.createId);
+
+  async function copyImages(): Promise<void> {
+    const yieldPoint = createYieldPoint(control);
+    let copiedCount = 0;
+    for (const [sourcePath, targetPath] of imagePathMapping) {
+      if ((await files.getSize(sourcePath)) !== null) {
+        await files.copyFromUri(files.getUri(sourcePath), targetPath);
+      }
+      copiedCount += 1;
+      await yieldPoint(copiedCount / imagePathMapping.size);
+    }
+  }
+
+  const renamedWorld = { ...updateWorldDetails(world, { name }), updatedAt: services.getTime() };
+  return insertWorld(services, renamedWorld, copyImages);
+}
