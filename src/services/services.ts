@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { DirectoryExporter, DocumentPicker, PdfPrinter, ShareSheet } from './documentServices';
 import type { FileStore } from './fileStore';
 import type { ImagePicker, ImageProcessor } from './imageServices';
@@ -29,6 +31,8 @@ export interface Services {
   releaseTemporaryFile: (uri: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
   playHaptic: (event: HapticEvent) => void;
+  /** Moves the cursor of the screen reader to `element`. */
+  moveAccessibilityFocus: (element: HostInstance) => void;
   /** Writes a handled error to the device log. */
   logError: (error: unknown) => void;
 }
