@@ -30,6 +30,8 @@ export interface FakeServices extends Services {
   savedFiles: ExportedFile[];
   printedHtml: string[];
   hapticEvents: HapticEvent[];
+  /** The arguments of `moveAccessibilityFocus`. */
+  focusedElements: unknown[];
   loggedErrors: unknown[];
   getSystemSettingsOpenCount: () => number;
   setTime: (time: number) => void;
@@ -115,6 +117,10 @@ export function createFakeServices(): FakeServices {
     hapticEvents: [],
     playHaptic(event) {
       services.hapticEvents.push(event);
+    },
+    focusedElements: [],
+    moveAccessibilityFocus(element) {
+      services.focusedElements.push(element);
     },
     loggedErrors: [],
     logError(error) {

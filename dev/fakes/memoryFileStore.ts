@@ -7,7 +7,7 @@ export interface MemoryFileStore extends FileStore {
   readBytes(path: string): Uint8Array;
   /** Creates or replaces a file, even while writes are rejected. */
   writeBytes(path: string, bytes: Uint8Array): void;
-  /** Makes every write of file content reject, as on a full disk, until `acceptWrites`. */
+  /** Makes every write of one or more bytes reject, as on a full disk, until `acceptWrites`. */
   rejectWrites(): void;
   acceptWrites(): void;
   /** Sets the result of `getAvailableBytes`. The default is null. */
@@ -50,7 +50,7 @@ export function createMemoryFileStore(
   }
 
   function writeFile(path: string, bytes: Uint8Array): void {
-    if (rejectsWrites) {
+    if (rejectsWrites && bytes.length > 0) {
       throw new Error(`write of path ${path} failed: ENOSPC (No space left on device)`);
     }
     writeBytes(path, bytes);
