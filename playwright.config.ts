@@ -1,4 +1,4 @@
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 
 import { DEVICE_PROFILES, type DisplayOptions } from './e2e/support/display';
 import { findChromium } from './e2e/support/findChromium';
@@ -6,10 +6,9 @@ import { findChromium } from './e2e/support/findChromium';
 const PREVIEW_HOST = '127.0.0.1';
 const previewAddress = `${PREVIEW_HOST}:${process.env.PREVIEW_PORT ?? 4173}`;
 
-function createGalleryProject(
-  name: string,
-  use: Project<DisplayOptions>['use'],
-): Project<DisplayOptions> {
+type PreviewProject = Project<PlaywrightTestOptions & DisplayOptions>;
+
+function createGalleryProject(name: string, use: PreviewProject['use']): PreviewProject {
   return { name: `gallery-${name}`, testMatch: '*.gallery.ts', timeout: 180_000, use };
 }
 

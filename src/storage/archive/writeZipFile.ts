@@ -1,0 +1,109 @@
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate/browser';
+
+import type { FileStore, WriteHandle } from '../../services/fileStore';
+import { withHandle } from './withHandle';
+import { assertWithinLimit, MAX_ARCHIVE_SIZE, MAX_MEMBER_COUNT } from './zipLimits';
+
+/** On Hermes, one chunk of either kind takes about 20 ms. */
+const FILE_CHUNK_SIZE = 256 * 1024;
+const TEXT_CHUNK_LENGTH = 16 * 1024;
+/** Fixed, because fflate throws if the clock of the device is outside 1980 to 2099. */
+const MODIFICATION_TIME = new Date(2020, 0, 1);
+
+/** Await each call before the next. */
+export interface ZipWriter {
+  /** Adds `text` uncompressed. */
+  addText(name: string, text: string): Promise<void>;
+  /**
+   * Adds the concatenation of `textParts` deflated, and returns its original size in bytes. fflate
+   * retains about 200 KB per deflated member, so this suits a few large members only.
+   */
+  addCompressedText(name: string, textParts: Iterable<string>): Promise<number>;
+  /** Streams the file at `path` into the archive uncompressed. */
+  addFile(name: string, files: FileStore, path: string): Promise<void>;
+}
+
+function createZipWriter(
+  output: WriteHandle,
+  onChunk: () => Promise<void>,
+): ZipWriter & { finish(): Promise<void> } {
+  const pendingResults: (Uint8Array | Error)[] = [];
+  const zip = new Zip((error, bytes) => pendingResults.push(error ?? bytes));
+  let archiveSize = 0;
+  let memberCount = 0;
+
+  async function flushOutput(): Promise<void> {
+    for (const result of pendingResults.splice(0)) {
+      if (result instanceof Error) {
+        throw result;
+      }
+      archiveSize += result.length;
+      assertWithinLimit('archiveSize', archiveSize, MAX_ARCHIVE_SIZE);
+      if (result.length > 0) {
+        await output.write(result);
+      }
+    }
+    await onChunk();
+  }
+
+  function startMember<Member extends ZipPassThrough | ZipDeflate>(member: Member): Member {
+    memberCount += 1;
+    assertWithinLimit('memberCount', memberCount, MAX_MEMBER_COUNT);
+    member.mtime = MODIFICATION_TIME;
+    zip.add(member);
+    return member;
+  }
+
+  return {
+    async addText(name, text) {
+      startMember(new ZipPassThrough(name)).push(strToU8(text), true);
+      await flushOutput();
+    },
+    async addCompressedText(name, textParts) {
+      const member = startMember(new ZipDeflate(name, { level: 1 }));
+      let pendingText = '';
+      for (const textPart of textParts) {
+        pendingText += textPart;
+        if (pendingText.length >= TEXT_CHUNK_LENGTH) {
+          member.push(strToU8(pendingText));
+          pendingText = '';
+          await flushOutput();
+        }
+      }
+      member.push(strToU8(pendingText), true);
+      await flushOutput();
+      return member.size;
+    },
+    addFile: (name, files, path) =>
+      withHandle(files.openForReading(path), async (input) => {
+        const member = startMember(new ZipPassThrough(name));
+        for (let offset = 0; offset < input.size; offset += FILE_CHUNK_SIZE) {
+          member.push(await input.read(offset, FILE_CHUNK_SIZE));
+          await flushOutput();
+        }
+        member.push(new Uint8Array(), true);
+        await flushOutput();
+      }),
+    async finish() {
+      zip.end();
+      await flushOutput();
+    },
+  };
+}
+
+/**
+ * Streams the members that `addMembers` adds into a ZIP file at `path`. `onChunk` is awaited after
+ * each chunk, so it can yield, report progress or throw. Throws `ArchiveTooLargeError`.
+ */
+export function writeZipFile(
+  files: FileStore,
+  path: string,
+  onChunk: () => Promise<void>,
+  addMembers: (zip: ZipWriter) => Promise<void>,
+): Promise<void> {
+  return withHandle(files.openForWriting(path), async (output) => {
+    const writer = createZipWriter(output, onChunk);
+    await addMembers(writer);
+    await writer.finish();
+  });
+}
