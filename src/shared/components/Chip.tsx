@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import type { Theme } from '../theme/createTheme';
+import type { AccentName } from '../theme/palette';
+import { useTheme } from '../theme/useTheme';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  /** Lighter text after the label. */
+  detail?: string;
+  /** Replaces the chip's text as the accessible name. */
+  accessibleName?: string;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  /** Tints the chip, or only the icon of a chip that has `isSelected`. */
+  accent?: AccentName;
+  /** Marks a suggestion. */
+  isDashed?: boolean;
+  /** When defined, the chip is a filter and has the checkbox role. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+interface ChipColors {
+  classes: string;
+  labelColor: string;
+  detailColor: string;
+}
+
+function getChipColors(
+  { colors, accents }: Theme,
+  { accent, isDashed, isSelected }: ChipProps,
+): ChipColors {
+  if (isSelected) {
+    return {
+      classes: 'border-foreground bg-foreground',
+      labelColor: colors.card,
+      detailColor: colors.card,
+    };
+  }
+  if (accent && isSelected === undefined) {
+    const { title, text } = accents[accent];
+    return {
+      classes: `border-${accent}-border bg-${accent}-fill`,
+      labelColor: title,
+      detailColor: text,
+    };
+  }
+  return {
+    classes: isDashed ? 'border-dashed bg-transparent' : '',
+    labelColor: colors.text,
+    detailColor: accent ? accents[accent].text : colors.text,
+  };
+}
+
+export function Chip(props: ChipProps): ReactElement {
+  const {
+    label,
+    detail,
+    accessibleName,
+    icon: Icon,
+    trailingIcon: TrailingIcon,
+    isSelected,
+    onPress,
+  } = props;
+  const theme = useTheme();
+  const { tw } = theme;
+  const { classes, labelColor, detailColor } = getChipColors(theme, props);
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={accessibleName}
+      onPress={onPress}
+      style={tw`min-w-11 max-w-full py-1`}
+    >
+      <View
+        style={tw`surface min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet px-3 py-1 ${classes}`}
+      >
+        {Icon && <Icon size={16} color={detailColor} style={tw`shrink-0`} />}
+        <Text numberOfLines={3} style={[tw`type-label shrink`, { color: labelColor }]}>
+          {label}
+          {Boolean(detail) && (
+            <Text style={[tw`font-regular`, { color: detailColor }]}>{`  ${detail}`}</Text>
+          )}
+        </Text>
+        {TrailingIcon && <TrailingIcon size={16} color={detailColor} style={tw`shrink-0`} />}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { useTheme } from '../theme/useTheme';
+
+interface EmptyStateProps {
+  /** A `CardFan` for a screen with no content yet; an `IconBadge` for no results or an error. */
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+/** Centres itself in a `ScreenScrollView`. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`w-full max-w-100 grow justify-center gap-2.5 self-center px-4 pb-12 pt-4`}>
+      <View style={tw`items-center pb-2`}>{illustration}</View>
+      <Text role="heading" style={tw`type-title text-center text-[24px] leading-[30px]`}>
+        {title}
+      </Text>
+      <Text style={tw`type-body text-center text-secondary`}>{message}</Text>
+      {children && <View style={tw`gap-3 pt-3`}>{children}</View>}
+    </View>
+  );
+}

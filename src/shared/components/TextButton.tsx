@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import { useTheme } from '../theme/useTheme';
+import { Touchable } from './Touchable';
+
+export interface TextButtonProps {
+  label: string;
+  /** Replaces `label` as the accessible name. */
+  accessibleName?: string;
+  icon?: LucideIcon;
+  onPress: () => void;
+}
+
+export function TextButton({
+  label,
+  accessibleName,
+  icon: Icon,
+  onPress,
+}: TextButtonProps): ReactElement {
+  const { tw, colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={accessibleName ?? label}
+      onPress={onPress}
+      style={tw`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1`}
+    >
+      {Icon && <Icon size={16} strokeWidth={2.4} color={colors.primary} />}
+      <Text style={tw`type-label shrink text-[15px] text-primary`}>{label}</Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,41 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../theme/useTheme';
+import { usePageInsets } from './usePageInsets';
+
+/** FlashList otherwise keeps the old first row in view after a sort, a filter or an insertion. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface VirtualListProps<Row> extends Omit<FlashListProps<Row>, 'contentContainerStyle'> {
+  ref?: Ref<FlashListRef<Row>>;
+  hasFloatingButton?: boolean;
+}
+
+function RowGap(): ReactElement {
+  const { tw } = useTheme();
+  return <View style={tw`h-2`} />;
+}
+
+/** A virtualised list with the page's gutters, row gaps and safe area. */
+export function VirtualList<Row>({
+  hasFloatingButton,
+  ...listProps
+}: VirtualListProps<Row>): ReactElement {
+  const { horizontal, bottom } = usePageInsets(hasFloatingButton);
+  return (
+    <FlashList
+      ItemSeparatorComponent={RowGap}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      {...listProps}
+      contentContainerStyle={{
+        paddingTop: 6,
+        paddingHorizontal: horizontal,
+        paddingBottom: bottom,
+      }}
+    />
+  );
+}

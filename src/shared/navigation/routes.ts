@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+import type { EntryType } from '../../domain/schemas/entrySchemas';
+
+export type TabParams = {
+  Overview: undefined;
+  Chart: { focusCharacterId: string } | undefined;
+  Timeline: undefined;
+  Maps: undefined;
+  Search: undefined;
+};
+
+export type DrawerParams = {
+  Tabs: NavigatorScreenParams<TabParams>;
+};
+
+export type StackParams = {
+  WorldList: undefined;
+  AppSettings: undefined;
+  Privacy: undefined;
+  ReleaseNotes: undefined;
+  WorldHub: NavigatorScreenParams<DrawerParams> | undefined;
+  WorldSettings: undefined;
+  EntryList: { type: EntryType };
+  EntryDetail: { entryId: string };
+  /** Without `entryId`, the editor creates an entry. */
+  EntryEditor: { type: EntryType; entryId?: string; initialName?: string };
+  ImageView: { imagePath: string; title: string };
+  MapView: { mapId: string; pinId?: string };
+  EntryTimeline: { entryId: string };
+  Continuity: undefined;
+  Eras: undefined;
+  Tags: undefined;
+  FieldTemplates: undefined;
+  Trash: undefined;
+  RestorePoints: undefined;
+  Backup: undefined;
+  SpreadsheetImport: { type?: EntryType };
+  BookExport: undefined;
+  MarkdownExport: undefined;
+};
+
+export interface StackScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+}
+
+export interface TabScreenProps<Name extends keyof TabParams> {
+  route: RouteProp<TabParams, Name>;
+}

@@ -1,0 +1,33 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../state/appContext';
+import { useTheme } from '../theme/useTheme';
+import type { Overlay } from './overlayStore';
+import { CurrentOverlayContext } from './useOverlay';
+
+interface OverlayLayerProps {
+  overlay: Overlay;
+  isVisible: boolean;
+}
+
+export function OverlayLayer({ overlay, isVisible }: OverlayLayerProps): ReactElement {
+  const { tw } = useTheme();
+  const { moveAccessibilityFocus } = useServices();
+  const { element, trigger, close } = overlay;
+
+  useEffect(
+    () => () => {
+      if (trigger) {
+        moveAccessibilityFocus(trigger);
+      }
+    },
+    [trigger, moveAccessibilityFocus],
+  );
+
+  return (
+    <View style={tw.style('absolute inset-0', !isVisible && 'hidden')}>
+      <CurrentOverlayContext value={{ close, isVisible }}>{element}</CurrentOverlayContext>
+    </View>
+  );
+}
