@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { ENTRY_TYPES } from '../../domain/entryTypes';
+import type { EntryCounts } from '../../domain/queries/entryQueries';
+import { formatCount, formatNumber } from '../../domain/text';
+import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import { useTheme } from '../../shared/theme/useTheme';
+
+export function EntryCountPills({ entryCounts }: { entryCounts: EntryCounts }): ReactElement {
+  const { tw, accents } = useTheme();
+  return (
+    <View style={tw`flex-row flex-wrap gap-1.5`}>
+      {ENTRY_TYPES.map((type) => {
+        const Icon = ENTRY_ICONS[type];
+        return (
+          <View
+            key={type}
+            role="img"
+            aria-label={formatCount(entryCounts[type], type)}
+            style={tw`min-h-7.5 flex-row items-center gap-1.5 rounded-full border px-2.5 border-${type}-border bg-${type}-fill`}
+          >
+            <Icon size={15} color={accents[type].text} />
+            <Text style={tw`type-label text-${type}-title`}>{formatNumber(entryCounts[type])}</Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import type { WorldDetails } from '../../domain/schemas/worldSchemas';
+import { StoredImage } from '../../shared/images/StoredImage';
+import { COVER_SCRIM } from '../../shared/theme/coverGradients';
+import { useTheme } from '../../shared/theme/useTheme';
+import { GeneratedCover } from './GeneratedCover';
+
+interface WorldCoverProps extends ViewProps {
+  world: Pick<WorldDetails, 'id' | 'name' | 'coverImagePath'>;
+}
+
+/** The cover of `world` as a background. It is darkened when there are `children` on top. */
+export function WorldCover({
+  world,
+  style,
+  children,
+  ...viewProps
+}: WorldCoverProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View {...viewProps} style={[tw`overflow-hidden bg-black`, style]}>
+      <View style={tw`absolute inset-0`}>
+        <StoredImage
+          imagePath={world.coverImagePath}
+          fallback={<GeneratedCover id={world.id} name={world.name} />}
+        />
+      </View>
+      {children && <LinearGradient colors={COVER_SCRIM} style={tw`absolute inset-0`} />}
+      {children}
+    </View>
+  );
+}

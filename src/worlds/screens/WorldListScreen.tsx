@@ -1,0 +1,82 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../shared/components/Button';
+import { CardFan } from '../../shared/components/CardFan';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { IconBadge } from '../../shared/components/IconBadge';
+import { IconButton } from '../../shared/components/IconButton';
+import { LoadingState } from '../../shared/components/LoadingState';
+import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import { Screen } from '../../shared/layout/Screen';
+import { ScreenFooter } from '../../shared/layout/ScreenFooter';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { useOverlay } from '../../shared/overlay/useOverlay';
+import { useAppNavigation } from '../../shared/state/appContext';
+import { CreateWorldDialog } from '../components/CreateWorldDialog';
+import { WorldGrid } from '../components/WorldGrid';
+import { useWorldSummaries } from '../hooks/useWorldSummaries';
+
+export function WorldListScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const showOverlay = useOverlay();
+  const { listing, retry } = useWorldSummaries();
+  const summaries = listing.status === 'loaded' ? listing.summaries : [];
+  const hasWorlds = summaries.length > 0;
+
+  const createButton = (
+    <Button
+      label="Create world"
+      icon={Plus}
+      variant="primary"
+      onPress={() => showOverlay(<CreateWorldDialog />)}
+    />
+  );
+
+  return (
+    <Screen
+      title="Realmfolio"
+      isTitleLarge
+      left={null}
+      right={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.push('AppSettings')}
+        />
+      }
+    >
+      <ScreenScrollView>
+        {listing.status === 'loading' && <LoadingState label="Finding your worlds" />}
+        {listing.status === 'failed' && (
+          <EmptyState
+            illustration={<IconBadge icon={TriangleAlert} tone="warning" size={72} />}
+            title="Your worlds couldn’t be listed"
+            message="Nothing has been changed or removed. If the device is full, free up some storage first."
+          >
+            <Button label="Try again" variant="primary" onPress={retry} />
+          </EmptyState>
+        )}
+        {listing.status === 'loaded' && !hasWorlds && (
+          <EmptyState
+            illustration={
+              <CardFan
+                left={{ icon: ENTRY_ICONS.organisation, accent: 'organisation' }}
+                center={{ icon: ENTRY_ICONS.character, accent: 'character' }}
+                right={{ icon: ENTRY_ICONS.event, accent: 'event' }}
+              />
+            }
+            title="No worlds yet"
+            message="Keep your characters, history and maps together. No account, no internet needed."
+          >
+            {createButton}
+          </EmptyState>
+        )}
+        {hasWorlds && <WorldGrid summaries={summaries} />}
+      </ScreenScrollView>
+      {hasWorlds && <ScreenFooter>{createButton}</ScreenFooter>}
+    </Screen>
+  );
+}
