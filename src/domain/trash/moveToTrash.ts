@@ -6,16 +6,29 @@ import type { TrashRecord } from '../schemas/trashSchemas';
 import { COLLECTION_NAMES, type World } from '../schemas/worldSchemas';
 import { requiresAnyId } from './trashRecords';
 
+function getReferenceKey({ kind, record }: TrashRecord): string | null {
+  return 'targetId' in record ? `${kind}\n${record.entryId}` : null;
+}
+
+/** The trash holds one value per field: the last one that the user chose. */
+function putClearedReferences(world: World, references: readonly TrashRecord[]): World {
+  const replacedKeys = new Set(references.map(getReferenceKey));
+  const keptRecords = world.trashRecords.filter(
+    (record) => !replacedKeys.has(getReferenceKey(record)),
+  );
+  return { ...world, trashRecords: [...keptRecords, ...references] };
+}
+
 /** Sets each `locationId` and `mapId` with an end in `ids` to null, and trashes its value. */
 function clearOptionalReferences(world: World, ids: ReadonlySet<string>): World {
-  const trashRecords = [...world.trashRecords];
+  const references: TrashRecord[] = [];
   const changedEntries: Entry[] = [];
 
   for (const storedEntry of listEntries(world)) {
     const entryId = storedEntry.id;
     let entry = storedEntry;
     if (entry.locationId !== null && (ids.has(entryId) || ids.has(entry.locationId))) {
-      trashRecords.push({ kind: 'locationId', record: { entryId, targetId: entry.locationId } });
+      references.push({ kind: 'locationId', record: { entryId, targetId: entry.locationId } });
       entry = { ...entry, locationId: null };
     }
     if (
@@ -23,14 +36,14 @@ function clearOptionalReferences(world: World, ids: ReadonlySet<string>): World 
       entry.mapId !== null &&
       (ids.has(entryId) || ids.has(entry.mapId))
     ) {
-      trashRecords.push({ kind: 'mapId', record: { entryId, targetId: entry.mapId } });
+      references.push({ kind: 'mapId', record: { entryId, targetId: entry.mapId } });
       entry = { ...entry, mapId: null };
     }
     if (entry !== storedEntry) {
       changedEntries.push(entry);
     }
   }
-  return { ...putEntries(world, changedEntries), trashRecords };
+  return putClearedReferences(putEntries(world, changedEntries), references);
 }
 
 function listTrashCandidates(world: World, deletedAt: number): TrashRecord[] {
@@ -53,6 +66,9 @@ export function moveToTrash(world: World, subjectIds: readonly string[], deleted
   const trashRecords = listTrashCandidates(updatedWorld, deletedAt).filter((candidate) =>
     requiresAnyId(candidate, ids),
   );
+  if (trashRecords.length === 0) {
+    return world;
+  }
   const removedRecords = new Set<object>(trashRecords.map(({ record }) => record));
   for (const collectionName of COLLECTION_NAMES) {
     updatedWorld = removeRecordsWithoutCascade(updatedWorld, collectionName, (record) =>

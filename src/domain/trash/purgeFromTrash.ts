@@ -6,8 +6,14 @@ import type { TrashSubject } from '../schemas/trashSchemas';
 import type { World } from '../schemas/worldSchemas';
 import { listTrashSubjects, requiresAnyId } from './trashRecords';
 
-export function getExpiryTime(subject: TrashSubject): number {
+function getExpiryTime(subject: TrashSubject): number {
   return subject.deletedAt + TRASH_RETENTION_DAYS * millisecondsInDay;
+}
+
+/** Returns the days until `subject` expires, rounded up; 0 if it has expired at `now`. */
+export function getRemainingDayCount(subject: TrashSubject, now: number): number {
+  const dayCount = Math.ceil((getExpiryTime(subject) - now) / millisecondsInDay);
+  return Math.min(Math.max(dayCount, 0), TRASH_RETENTION_DAYS);
 }
 
 /** Permanently removes the trashed entries and maps in `subjectIds`, with their connections. */

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
 import { InvalidWorldError, NewerVersionError } from '../../domain/errors';
-import { COLLECTION_NAMES, type World } from '../../domain/schemas/worldSchemas';
+import {
+  COLLECTION_NAMES,
+  collectionsSchema,
+  type CollectionName,
+  type World,
+} from '../../domain/schemas/worldSchemas';
 import { assertSupportedVersion, parseWorldDocument } from '../../domain/worldDocument';
 import type { Services } from '../../services/services';
 import { getRootKey } from '../storageLayout';
@@ -16,12 +21,10 @@ type JsonObject = Record<string, unknown>;
 const segmentSchema = z.looseObject({});
 const rootSchema = z.looseObject({ segmentKeys: z.array(z.string()) });
 
-function getUnparsedRecords(value: JsonObject, collectionName: string): unknown[] {
-  const records = value[collectionName];
-  if (!Array.isArray(records)) {
-    throw new InvalidWorldError(`stored collection ${collectionName} is not an array`);
-  }
-  return records;
+/** For a member that is not an array, the schema either supplies the default or throws. */
+function getUnparsedRecords(value: JsonObject, name: CollectionName): unknown[] {
+  const records = value[name];
+  return Array.isArray(records) ? records : collectionsSchema.shape[name].parse(records);
 }
 
 function mergeCollections(values: readonly JsonObject[]): JsonObject {

@@ -1,4 +1,4 @@
-import { assertWorldIntegrity } from '../../domain/integrity/assertWorldIntegrity';
+import { listIntegrityChecks } from '../../domain/integrity/assertWorldIntegrity';
 import { createYieldPoint } from '../../domain/longTask';
 import { EMPTY_COLLECTIONS } from '../../domain/mutations/worldMutations';
 import { collectionsSchema } from '../../domain/schemas/worldSchemas';
@@ -71,7 +71,10 @@ export async function writeSnapshot(services: Services, storedWorld: StoredWorld
 
   parseRootHeader(rootText);
   collectionsSchema.parse(JSON.parse(rootText));
-  assertWorldIntegrity(world);
+  for (const runCheck of listIntegrityChecks(world)) {
+    await yieldPoint();
+    runCheck();
+  }
 
   const name = createSnapshotName((newestName?.sequenceNumber ?? 0) + 1, services.getTime());
   await writeVerifiedFile(files, getManifestPath(world.id, name.id), JSON.stringify(manifest));
