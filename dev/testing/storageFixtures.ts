@@ -11,6 +11,7 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { buildCharacter, buildWorld, TEST_WORLD_ID } from './builders';
 
 export const TEST_ROOT_KEY = `world:${TEST_WORLD_ID}`;
+const MAX_SORT_KEY_PART_LENGTH = 64;
 
 /** Builds characters "character-0" onwards with full notes. Six of them fill one segment. */
 export function buildSegmentedWorld(characterCount = 14): World {
@@ -48,7 +49,7 @@ export async function setUpRepository(
 function getSortKey(value: unknown): string {
   return typeof value === 'object' && value !== null
     ? Object.values(value).map(getSortKey).sort().join()
-    : String(value);
+    : String(value).slice(0, MAX_SORT_KEY_PART_LENGTH);
 }
 
 /** Sorts each collection, so that worlds can be compared regardless of record order. */

@@ -14,25 +14,21 @@ import {
   SNAPSHOTS_DIRECTORY,
 } from './storageLayout';
 import { removeIndexRow } from './worldIndex';
+import { writeVerifiedFile } from './writeVerifiedFile';
 
 /**
  * A world with a marker does not exist, whatever else is stored for it. Writing the marker commits
  * a deletion, and removing it commits an addition. The file is empty, so it fits on a full disk.
  */
-async function writeMarker(services: Services, worldId: string): Promise<void> {
-  try {
-    await services.documentFiles.writeText(`${MARKERS_DIRECTORY}/${worldId}`, '');
-  } catch (error) {
-    // A rejected write can leave the file behind.
-    await removeMarker(services, worldId).catch(services.logError);
-    throw error;
-  }
+function writeMarker(services: Services, worldId: string): Promise<void> {
+  return writeVerifiedFile(services.documentFiles, `${MARKERS_DIRECTORY}/${worldId}`, '');
 }
 
 function removeMarker(services: Services, worldId: string): Promise<void> {
   return services.documentFiles.remove(`${MARKERS_DIRECTORY}/${worldId}`);
 }
 
+/** The temporary file of an interrupted `writeMarker` is listed too, as an id that no world has. */
 export function listMarkedWorldIds(services: Services): Promise<string[]> {
   return services.documentFiles.listNames(MARKERS_DIRECTORY);
 }

@@ -32,6 +32,7 @@ async function createDeviceWithWorld(): Promise<FakeServices> {
     values: {},
     imagePaths: [],
   });
+  services.advanceTime(1000);
   return services;
 }
 
@@ -69,7 +70,7 @@ async function readStateAfterRestart(services: FakeServices): Promise<object> {
   };
 }
 
-describe.each(FAULT_KINDS)('with a %s at each call', (kind) => {
+describe.each(FAULT_KINDS)('%s at each call', (kind) => {
   it.each([
     { name: 'a save', operation: createSave(renameHero) },
     {

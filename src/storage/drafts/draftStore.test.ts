@@ -53,7 +53,7 @@ describe('DraftStore', () => {
     expect(await store.readDraft('world-1', 'entry-1')).toBeNull();
   });
 
-  it.each(FAULT_KINDS)('keeps a complete draft after a %s at each call', async (kind) => {
+  it.each(FAULT_KINDS)('keeps a complete draft after %s at each call', async (kind) => {
     const runs = await runWithEachFault(kind, createDeviceWithDraft, (services) =>
       createDraftStore(services).saveDraft({ ...DRAFT, values: 'new' }),
     );
