@@ -1,0 +1,100 @@
+import { InvalidWorldError, NewerVersionError } from '../../domain/errors';
+import { MAX_MAP_IMAGE_SIDE } from '../../domain/limits';
+import { formatNumber } from '../../domain/text';
+import {
+  ArchiveTooLargeError,
+  MAX_ARCHIVE_SIZE,
+  MAX_MEMBER_COUNT,
+} from '../../storage/archive/zipLimits';
+import {
+  DamagedArchiveError,
+  NotArchiveError,
+  UnsupportedArchiveError,
+} from '../../storage/archive/zipRecords';
+import { ImageTooLargeError, LowStorageError, NotBackupError } from './backupErrors';
+import { MAX_DATA_SIZE } from './backupFormat';
+
+export interface FailureDescription {
+  title: string;
+  message: string;
+}
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_GIGABYTE = 1_000_000_000;
+/** How the file systems and SQLite report a full disk. Their errors have no common code. */
+const FULL_DISK_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|(no|out of|enough) space/i;
+const LIMITS_TEXT = `${MAX_ARCHIVE_SIZE / BYTES_PER_GIGABYTE} GB, ${formatNumber(MAX_MEMBER_COUNT)} files and ${MAX_DATA_SIZE / BYTES_PER_MEGABYTE} MB of text`;
+
+const REFUSALS = [
+  {
+    errorTypes: [NotArchiveError, NotBackupError],
+    message: 'This file is not a backup of a Realmfolio world. Choose the .zip file you exported.',
+  },
+  {
+    errorTypes: [DamagedArchiveError, InvalidWorldError],
+    message: 'The file is damaged or incomplete. Download it again, or try an earlier backup.',
+  },
+  {
+    errorTypes: [UnsupportedArchiveError],
+    message: 'The file has a password or unusual compression. Unpack it and zip it again plainly.',
+  },
+  {
+    errorTypes: [NewerVersionError],
+    message: 'It was made by a newer version of Realmfolio. Update the app, then try again.',
+  },
+  {
+    errorTypes: [ArchiveTooLargeError],
+    message: `The file is too large. A backup can hold up to ${LIMITS_TEXT}.`,
+  },
+  {
+    errorTypes: [ImageTooLargeError],
+    message: `An image in it is too large. Images can be up to ${formatNumber(MAX_MAP_IMAGE_SIDE)} pixels on each side.`,
+  },
+];
+
+function describeLowStorage(error: unknown): FailureDescription | null {
+  const title = 'Not enough storage';
+  if (error instanceof LowStorageError) {
+    const megabytes = Math.ceil((error.requiredBytes - error.availableBytes) / BYTES_PER_MEGABYTE);
+    return {
+      title,
+      message: `Free up at least ${formatNumber(megabytes)} MB on this device, then try again. Nothing was changed.`,
+    };
+  }
+  if (FULL_DISK_PATTERN.test(String(error))) {
+    return {
+      title,
+      message: 'Free up some space on this device, then try again. Nothing was changed.',
+    };
+  }
+  return null;
+}
+
+export function describeImportFailure(error: unknown): FailureDescription {
+  const title = 'This backup could not be read';
+  const refusal = REFUSALS.find(({ errorTypes }) =>
+    errorTypes.some((type) => error instanceof type),
+  );
+  if (refusal !== undefined) {
+    return { title, message: refusal.message };
+  }
+  return (
+    describeLowStorage(error) ?? {
+      title,
+      message: 'Check that the file is downloaded and this device has free space, then try again.',
+    }
+  );
+}
+
+export function describeExportFailure(error: unknown): FailureDescription {
+  const title = 'The backup could not be exported';
+  if (error instanceof ArchiveTooLargeError) {
+    return { title, message: `This world is too large. A backup can hold up to ${LIMITS_TEXT}.` };
+  }
+  return (
+    describeLowStorage(error) ?? {
+      title,
+      message: 'Your world is unchanged. Check that there is free space, then try again.',
+    }
+  );
+}

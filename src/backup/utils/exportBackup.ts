@@ -1,0 +1,86 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { listImagePaths } from '../../domain/imagePaths';
+import { MAX_MAP_IMAGE_SIDE } from '../../domain/limits';
+import { createYieldPoint, type TaskControl } from '../../domain/longTask';
+import type { World } from '../../domain/schemas/worldSchemas';
+import type { FileStore } from '../../services/fileStore';
+import type { Services } from '../../services/services';
+import { writeTransferFile, type TransferFile } from '../../storage/archive/transferFiles';
+import { writeZipFile, type ZipWriter } from '../../storage/archive/writeZipFile';
+import { assertWithinLimit, MAX_ARCHIVE_SIZE } from '../../storage/archive/zipLimits';
+import { assertFreeSpace } from './backupErrors';
+import { DATA_MEMBER_NAME, MAX_DATA_SIZE, toArchiveImagePath } from './backupFormat';
+import { readImageSize } from './readImageSize';
+import { countExportedRecords, serializeBackupData } from './serializeBackupData';
+
+/** For progress: storing one image takes about as long as deflating this many records. */
+const RECORDS_PER_IMAGE = 100;
+
+export interface ExportedBackup {
+  file: TransferFile;
+  /** The number of images that were left out because their file is missing or damaged. */
+  missingImageCount: number;
+}
+
+export function listBackupImagePaths(world: World): string[] {
+  return listImagePaths({ ...world, trashRecords: [] });
+}
+
+/** Returns the file size, or null if the image is missing or an import would refuse it. */
+async function getExportableSize(files: FileStore, imagePath: string): Promise<number | null> {
+  const fileSize = await files.getSize(imagePath);
+  const imageSize = fileSize === null ? null : await readImageSize(files, imagePath);
+  if (imageSize === null || Math.max(imageSize.width, imageSize.height) > MAX_MAP_IMAGE_SIDE) {
+    return null;
+  }
+  return fileSize;
+}
+
+/** Writes a backup of `world`, without its trash, to the cache. A failure leaves no file. */
+export async function exportBackup(
+  services: Services,
+  world: World,
+  control?: TaskControl,
+): Promise<ExportedBackup> {
+  const { documentFiles, cacheFiles } = services;
+  const yieldPoint = createYieldPoint(control);
+
+  const referencedPaths = listBackupImagePaths(world);
+  const imagePaths: string[] = [];
+  let totalImageSize = 0;
+  for (const imagePath of referencedPaths) {
+    const fileSize = await getExportableSize(documentFiles, imagePath);
+    if (fileSize !== null) {
+      imagePaths.push(imagePath);
+      totalImageSize += fileSize;
+    }
+    await yieldPoint();
+  }
+  assertWithinLimit('totalImageSize', totalImageSize, MAX_ARCHIVE_SIZE);
+  await assertFreeSpace(cacheFiles, totalImageSize);
+
+  const totalWork = countExportedRecords(world) + imagePaths.length * RECORDS_PER_IMAGE;
+  let completedWork = 0;
+
+  function reportProgress(): Promise<void> {
+    return yieldPoint(completedWork / Math.max(1, totalWork));
+  }
+
+  async function addMembers(zip: ZipWriter): Promise<void> {
+    const textParts = serializeBackupData(world, () => (completedWork += 1));
+    const dataSize = await zip.addCompressedText(DATA_MEMBER_NAME, textParts);
+    assertWithinLimit('dataSize', dataSize, MAX_DATA_SIZE);
+    for (const imagePath of imagePaths) {
+      await zip.addFile(toArchiveImagePath(imagePath), documentFiles, imagePath);
+      completedWork += RECORDS_PER_IMAGE;
+    }
+  }
+
+  // The seconds matter: Android cannot save into a directory that has a file of the same name.
+  const suffix = ` backup ${lightFormat(services.getTime(), 'yyyy-MM-dd HH-mm-ss')}.zip`;
+  const file = await writeTransferFile(services, { baseName: world.name, suffix }, (path) =>
+    writeZipFile(cacheFiles, path, reportProgress, addMembers),
+  );
+  return { file, missingImageCount: referencedPaths.length - imagePaths.length };
+}
