@@ -1,0 +1,79 @@
+import { memoizeByCollections } from '../memoizeByCollections';
+import { getEntry } from '../queries/entryQueries';
+import type { Membership, Relationship } from '../schemas/connectionSchemas';
+import type { Character, Item, Organisation, WorldEvent } from '../schemas/entrySchemas';
+import type { World } from '../schemas/worldSchemas';
+import { getConnectionPeriod } from '../years';
+import { getEntryPeriod } from '../yearView/yearState';
+import { findDisjointConflict, listBoundConflicts, type YearConflict } from './yearConflicts';
+
+/** A `year` of the record `source` that lies outside the period of the entry `subject`. */
+export type ContinuityFinding = YearConflict &
+  (
+    | { ruleId: 'event'; source: WorldEvent; subject: Character | Organisation | Item }
+    | { ruleId: 'membership'; source: Membership; subject: Character | Organisation }
+    | { ruleId: 'relationship'; source: Relationship; subject: Character }
+  );
+
+/** Each entry linked to an event must exist in at least one year of that event. */
+function findEventIssues(world: World): ContinuityFinding[] {
+  const findings: ContinuityFinding[] = [];
+  for (const link of world.links) {
+    if (link.fromType === 'event') {
+      const source = getEntry(world, 'event', link.fromId);
+      const subject = getEntry(world, link.toType, link.toId);
+      const conflict = findDisjointConflict(getEntryPeriod(source), getEntryPeriod(subject));
+      if (conflict) {
+        findings.push({ ruleId: 'event', source, subject, ...conflict });
+      }
+    }
+  }
+  return findings;
+}
+
+function isDated({ fromYear, toYear }: Membership | Relationship): boolean {
+  return fromYear !== null || toYear !== null;
+}
+
+/** A membership must lie within the period of the organisation and the life of the member. */
+function findMembershipIssues(world: World): ContinuityFinding[] {
+  const findings: ContinuityFinding[] = [];
+  for (const source of world.memberships.filter(isDated)) {
+    const organisation = getEntry(world, 'organisation', source.organisationId);
+    const member = getEntry(world, 'character', source.characterId);
+    for (const subject of [organisation, member]) {
+      for (const conflict of listBoundConflicts(getConnectionPeriod(source), subject)) {
+        findings.push({ ruleId: 'membership', source, subject, ...conflict });
+      }
+    }
+  }
+  return findings;
+}
+
+/** A relationship must lie within the lives of both characters. */
+function findRelationshipIssues(world: World): ContinuityFinding[] {
+  const findings: ContinuityFinding[] = [];
+  for (const source of world.relationships.filter(isDated)) {
+    for (const characterId of [source.sourceCharacterId, source.targetCharacterId]) {
+      const subject = getEntry(world, 'character', characterId);
+      for (const conflict of listBoundConflicts(getConnectionPeriod(source), subject)) {
+        findings.push({ ruleId: 'relationship', source, subject, ...conflict });
+      }
+    }
+  }
+  return findings;
+}
+
+const RULES = [
+  memoizeByCollections(
+    ['links', 'events', 'characters', 'organisations', 'items'],
+    findEventIssues,
+  ),
+  memoizeByCollections(['memberships', 'organisations', 'characters'], findMembershipIssues),
+  memoizeByCollections(['relationships', 'characters'], findRelationshipIssues),
+];
+
+/** Returns every contradiction between years, including those that are marked as intended. */
+export function findContinuityIssues(world: World): ContinuityFinding[] {
+  return RULES.flatMap((findIssues) => findIssues(world));
+}
