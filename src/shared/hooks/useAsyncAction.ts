@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-interface AsyncAction<Arguments extends unknown[]> {
+export interface AsyncAction<Arguments extends unknown[] = []> {
   /** Does nothing while an earlier call is pending, so a double tap runs the action once. */
   run: (...actionArguments: Arguments) => Promise<void>;
   isPending: boolean;
