@@ -8,6 +8,7 @@ import { loadPreferencesStore } from '../src/shared/state/preferencesStore';
 import { reportSaveError } from '../src/shared/state/reportSaveError';
 import { createWorldStore } from '../src/shared/state/worldStore';
 import { FONT_ASSETS } from '../src/shared/theme/fonts';
+import { removeOldTransferFiles } from '../src/storage/archive/transferFiles';
 import { createWorldRepository } from '../src/storage/worldRepository';
 
 export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
@@ -19,6 +20,7 @@ export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
     repository.completePendingOperations().catch(services.logError),
     loadFonts(FONT_ASSETS).catch(services.logError),
   ]);
+  removeOldTransferFiles(services).catch(services.logError);
   return {
     services,
     repository,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useSampleWorld } from '../../src/sample/useSampleWorld';
 import { AppSettingsScreen } from '../../src/settings/screens/AppSettingsScreen';
 
 export function AppSettingsRoute(): ReactElement {
-  return <AppSettingsScreen />;
+  const sampleWorldAction = useSampleWorld();
+  return <AppSettingsScreen sampleWorldAction={sampleWorldAction} />;
 }

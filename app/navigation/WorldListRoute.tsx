@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useBackupImport } from '../../src/backup/hooks/useBackupImport';
+import { useSampleWorld } from '../../src/sample/useSampleWorld';
 import { WorldListScreen } from '../../src/worlds/screens/WorldListScreen';
 
 /** Connects the world list to the features that add or recover a world. */
 export function WorldListRoute(): ReactElement {
-  return <WorldListScreen />;
+  const sampleWorldAction = useSampleWorld();
+  const importBackup = useBackupImport();
+  return <WorldListScreen sampleWorldAction={sampleWorldAction} onImportBackup={importBackup} />;
 }

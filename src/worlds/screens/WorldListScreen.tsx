@@ -1,3 +1,5 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -9,7 +11,9 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { IconButton } from '../../shared/components/IconButton';
 import { LoadingState } from '../../shared/components/LoadingState';
+import { TextButton } from '../../shared/components/TextButton';
 import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import type { AsyncAction } from '../../shared/hooks/useAsyncAction';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenFooter } from '../../shared/layout/ScreenFooter';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
@@ -19,7 +23,15 @@ import { CreateWorldDialog } from '../components/CreateWorldDialog';
 import { WorldGrid } from '../components/WorldGrid';
 import { useWorldSummaries } from '../hooks/useWorldSummaries';
 
-export function WorldListScreen(): ReactElement {
+interface WorldListScreenProps {
+  sampleWorldAction: AsyncAction;
+  onImportBackup: () => void;
+}
+
+export function WorldListScreen({
+  sampleWorldAction,
+  onImportBackup,
+}: WorldListScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const showOverlay = useOverlay();
   const { listing, retry } = useWorldSummaries();
@@ -72,11 +84,23 @@ export function WorldListScreen(): ReactElement {
             message="Keep your characters, history and maps together. No account, no internet needed."
           >
             {createButton}
+            <Button
+              label="Explore a sample world"
+              icon={Compass}
+              isBusy={sampleWorldAction.isPending}
+              onPress={sampleWorldAction.run}
+            />
+            <TextButton label="Import a backup" onPress={onImportBackup} />
           </EmptyState>
         )}
         {hasWorlds && <WorldGrid summaries={summaries} />}
       </ScreenScrollView>
-      {hasWorlds && <ScreenFooter>{createButton}</ScreenFooter>}
+      {hasWorlds && (
+        <ScreenFooter>
+          <Button label="Import" icon={Download} onPress={onImportBackup} />
+          {createButton}
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

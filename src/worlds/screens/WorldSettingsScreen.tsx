@@ -22,6 +22,7 @@ import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
+import { CoverEditor } from '../components/CoverEditor';
 import { DeleteWorldDialog } from '../components/DeleteWorldDialog';
 import { WorldDetailsCard } from '../components/WorldDetailsCard';
 
@@ -32,6 +33,7 @@ export function WorldSettingsScreen(): ReactElement {
   return (
     <Screen title="World settings" left={<BackButton label="World" />}>
       <ScreenScrollView>
+        <CoverEditor />
         <WorldDetailsCard />
         <Section icon={ShieldCheck} title="Keep it safe">
           <MenuList
