@@ -62,3 +62,8 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Joins the non-empty `details`, for example "Warden · 139 – 180". */
+export function joinDetails(details: readonly string[]): string {
+  return details.filter((detail) => detail !== '').join(' · ');
+}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
@@ -11,6 +11,8 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 interface VirtualListProps<Row> extends Omit<FlashListProps<Row>, 'contentContainerStyle'> {
   ref?: Ref<FlashListRef<Row>>;
   hasFloatingButton?: boolean;
+  /** The list scrolls to its start when this changes, for example with the search query. */
+  scrollResetKey?: string;
 }
 
 function RowGap(): ReactElement {
@@ -20,12 +22,27 @@ function RowGap(): ReactElement {
 
 /** A virtualised list with the page's gutters, row gaps and safe area. */
 export function VirtualList<Row>({
+  ref,
   hasFloatingButton,
+  scrollResetKey,
   ...listProps
 }: VirtualListProps<Row>): ReactElement {
   const { horizontal, bottom } = usePageInsets(hasFloatingButton);
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useImperativeHandle<FlashListRef<Row> | null, FlashListRef<Row> | null>(
+    ref,
+    () => listRef.current,
+  );
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       ItemSeparatorComponent={RowGap}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

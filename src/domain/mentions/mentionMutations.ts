@@ -1,0 +1,29 @@
+import { memoizeByReference } from '../memoize';
+import { putEntries } from '../mutations/entryMutations';
+import { findEntry, listEntries } from '../queries/entryQueries';
+import type { Entry, Mention } from '../schemas/entrySchemas';
+import type { World } from '../schemas/worldSchemas';
+import { bindMentions, listUnboundLabels, toLabelKey } from './mentionBindings';
+
+export const listUnboundLabelKeys = memoizeByReference((entry: Entry): string[] =>
+  listUnboundLabels(entry).map(toLabelKey),
+);
+
+/** Binds the mentions that named `newEntry` before it existed. `world` already contains it. */
+export function bindPendingMentions(world: World, newEntry: Entry): World {
+  const labelKey = toLabelKey(newEntry.name);
+  const boundEntries = listEntries(world)
+    .filter((entry) => listUnboundLabelKeys(entry).includes(labelKey))
+    .map((entry) => ({ ...entry, mentions: bindMentions(world, entry) }));
+  return putEntries(world, boundEntries);
+}
+
+/** Adds `mention` to the entry `sourceId`, replacing any binding of the same label. */
+export function putMention(world: World, sourceId: string, mention: Mention): World {
+  const source = findEntry(world, sourceId);
+  if (!source) {
+    throw new Error(`world ${world.id} has no entry with sourceId ${sourceId}`);
+  }
+  const otherMentions = source.mentions.filter(({ label }) => label !== mention.label);
+  return putEntries(world, [{ ...source, mentions: [...otherMentions, mention] }]);
+}

@@ -1,0 +1,36 @@
+import { MAX_MENTION_LABEL_LENGTH } from '../limits';
+
+/** `[[label]]`, where the label is one line that is not blank and has no square bracket. */
+export const MENTION_PATTERN = new RegExp(
+  String.raw`\[\[(?!\s*\])([^[\]\r\n]{1,${MAX_MENTION_LABEL_LENGTH}})\]\]`,
+  'gu',
+);
+
+interface MentionSpan {
+  /** `start` and `end` are UTF-16 indexes that include the brackets. */
+  start: number;
+  end: number;
+  label: string;
+}
+
+/** Returns the label of `mentionText`, which is a match of `MENTION_PATTERN`. */
+export function getMentionLabel(mentionText: string): string {
+  return mentionText.slice(2, -2).trim();
+}
+
+export function findMentionSpans(notes: string): MentionSpan[] {
+  return Array.from(notes.matchAll(MENTION_PATTERN), ({ 0: mentionText, index }) => ({
+    start: index,
+    end: index + mentionText.length,
+    label: getMentionLabel(mentionText),
+  }));
+}
+
+export function formatMention(label: string): string {
+  return `[[${label}]]`;
+}
+
+/** Replaces the characters of `name` that a label cannot contain. */
+export function toMentionLabel(name: string): string {
+  return name.replaceAll('[', '(').replaceAll(']', ')').replace(/\s+/g, ' ');
+}
