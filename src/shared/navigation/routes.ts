@@ -28,6 +28,7 @@ export type StackParams = {
   ImageView: { imagePath: string; title: string };
   MapView: { mapId: string; pinId?: string };
   EntryTimeline: { entryId: string };
+  YearSummary: { year: number };
   Continuity: undefined;
   Eras: undefined;
   Tags: undefined;

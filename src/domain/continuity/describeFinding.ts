@@ -1,0 +1,98 @@
+import { getEntry } from '../queries/entryQueries';
+import type { World } from '../schemas/worldSchemas';
+import { getConnectedEntry } from '../timeline/entryTimeline';
+import type { ContinuityFinding } from './findContinuityIssues';
+
+interface FindingText {
+  title: string;
+  /** The parts of one sentence. Each number is a year, which the caller formats. */
+  sentence: (string | number)[];
+}
+
+type FindingOfRule<RuleId> = Extract<ContinuityFinding, { ruleId: RuleId }>;
+
+const BOUNDARY_TEXTS = {
+  character: {
+    before: { titleEnd: 'before birth', verb: 'is born in' },
+    after: { titleEnd: 'after death', verb: 'died in' },
+  },
+  organisation: {
+    before: { titleEnd: 'before it exists', verb: 'is founded in' },
+    after: { titleEnd: 'after it is dissolved', verb: 'was dissolved in' },
+  },
+};
+/** An item has no end year, so only one side can conflict. */
+const ITEM_BOUNDARY_TEXT = { titleEnd: 'before it exists', verb: 'dates from' };
+
+function getBoundaryText({ subject, side }: ContinuityFinding): { titleEnd: string; verb: string } {
+  return subject.type === 'item' ? ITEM_BOUNDARY_TEXT : BOUNDARY_TEXTS[subject.type][side];
+}
+
+function describeEventFinding(finding: FindingOfRule<'event'>): FindingText {
+  const { source, subject, year, boundaryYear } = finding;
+  const { titleEnd, verb } = getBoundaryText(finding);
+  const action = subject.type === 'item' ? 'appears' : 'takes part';
+  return {
+    title: `Appears ${titleEnd}`,
+    sentence: [
+      `${subject.name} ${verb} `,
+      boundaryYear,
+      ` but ${action} in ${source.name} in `,
+      year,
+      '.',
+    ],
+  };
+}
+
+function describeMembershipFinding(
+  world: World,
+  finding: FindingOfRule<'membership'>,
+): FindingText {
+  const { source, subject, year, boundaryYear } = finding;
+  const { titleEnd, verb } = getBoundaryText(finding);
+  const member = getEntry(world, 'character', source.characterId);
+  const organisation = getEntry(world, 'organisation', source.organisationId);
+  const action = year === source.fromYear ? 'Joins' : 'Leaves';
+  return {
+    title: `${action} ${titleEnd}`,
+    sentence: [
+      `${member.name} ${action.toLowerCase()} ${organisation.name} in `,
+      year,
+      subject.type === 'organisation' ? `, but it ${verb} ` : ` but ${verb} `,
+      boundaryYear,
+      '.',
+    ],
+  };
+}
+
+function describeRelationshipFinding(
+  world: World,
+  finding: FindingOfRule<'relationship'>,
+): FindingText {
+  const { source, subject, year, boundaryYear } = finding;
+  const { titleEnd, verb } = getBoundaryText(finding);
+  const otherCharacter = getConnectedEntry(world, source, subject.id);
+  const noun = source.label === '' ? 'the relationship' : `the relationship “${source.label}”`;
+  const action = year === source.fromYear ? 'begins' : 'ends';
+  return {
+    title: `Relationship ${action} ${titleEnd}`,
+    sentence: [
+      `${subject.name} ${verb} `,
+      boundaryYear,
+      `, but ${noun} with ${otherCharacter.name} ${action} in `,
+      year,
+      '.',
+    ],
+  };
+}
+
+export function describeFinding(world: World, finding: ContinuityFinding): FindingText {
+  switch (finding.ruleId) {
+    case 'event':
+      return describeEventFinding(finding);
+    case 'membership':
+      return describeMembershipFinding(world, finding);
+    case 'relationship':
+      return describeRelationshipFinding(world, finding);
+  }
+}
