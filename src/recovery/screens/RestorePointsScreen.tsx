@@ -1,7 +1,56 @@
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
+import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { IconBadge } from '../../shared/components/IconBadge';
+import { LoadingState } from '../../shared/components/LoadingState';
 import { Screen } from '../../shared/layout/Screen';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { useWorld } from '../../shared/state/useWorld';
+import type { SnapshotSummary, WorldRepository } from '../../storage/worldRepositoryTypes';
+import { SnapshotList } from '../components/SnapshotList';
+import { useSnapshotQuery } from '../hooks/useSnapshotQuery';
+
+/** Writes a pending snapshot first, so that none of the listed ones is pruned while it is shown. */
+async function listCurrentSnapshots(
+  repository: WorldRepository,
+  worldId: string,
+): Promise<SnapshotSummary[]> {
+  await repository.runMaintenance();
+  return repository.listSnapshots(worldId);
+}
 
 export function RestorePointsScreen(): ReactElement {
-  return <Screen title="Restore points" />;
+  const { state, retry } = useSnapshotQuery(listCurrentSnapshots, useWorld().id);
+  const retryButton = <Button label="Try again" variant="primary" onPress={retry} />;
+  return (
+    <Screen title="Restore points">
+      <ScreenScrollView>
+        {state.status === 'loading' && <LoadingState label="Finding restore points" />}
+        {state.status === 'failed' && (
+          <EmptyState
+            illustration={<IconBadge icon={TriangleAlert} tone="warning" size={72} />}
+            title="Restore points couldn’t be listed"
+            message="Your world hasn’t been changed."
+          >
+            {retryButton}
+          </EmptyState>
+        )}
+        {state.status === 'loaded' && state.result.length === 0 && (
+          <EmptyState
+            illustration={<IconBadge icon={Clock} size={72} />}
+            title="No restore points yet"
+            message="Realmfolio couldn’t save one. Free up some storage, then try again."
+          >
+            {retryButton}
+          </EmptyState>
+        )}
+        {state.status === 'loaded' && state.result.length > 0 && (
+          <SnapshotList snapshots={state.result} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -10,6 +10,7 @@ export interface TextButtonProps {
   /** Replaces `label` as the accessible name. */
   accessibleName?: string;
   icon?: LucideIcon;
+  isDestructive?: boolean;
   onPress: () => void;
 }
 
@@ -17,17 +18,19 @@ export function TextButton({
   label,
   accessibleName,
   icon: Icon,
+  isDestructive = false,
   onPress,
 }: TextButtonProps): ReactElement {
   const { tw, colors } = useTheme();
+  const color = isDestructive ? colors.danger : colors.primary;
   return (
     <Touchable
       aria-label={accessibleName ?? label}
       onPress={onPress}
       style={tw`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1`}
     >
-      {Icon && <Icon size={16} strokeWidth={2.4} color={colors.primary} />}
-      <Text style={tw`type-label shrink text-[15px] text-primary`}>{label}</Text>
+      {Icon && <Icon size={16} strokeWidth={2.4} color={color} />}
+      <Text style={[tw`type-label shrink text-[15px]`, { color }]}>{label}</Text>
     </Touchable>
   );
 }

@@ -7,10 +7,10 @@ import { formatRelativeTime } from '../../domain/relativeTime';
 import { Banner } from '../../shared/components/Banner';
 import { IconButton } from '../../shared/components/IconButton';
 import { Touchable } from '../../shared/components/Touchable';
+import { EntryCountPills } from '../../shared/entries/EntryCountPills';
 import { useCurrentTime } from '../../shared/hooks/useCurrentTime';
 import { useTheme } from '../../shared/theme/useTheme';
 import type { LoadFailure, WorldSummary } from '../../storage/worldRepositoryTypes';
-import { EntryCountPills } from './EntryCountPills';
 import { WorldCover } from './WorldCover';
 
 const FAILURE_MESSAGES: Record<LoadFailure, string> = {

@@ -4,8 +4,8 @@ import { Text, View } from 'react-native';
 import { ENTRY_TYPES } from '../../domain/entryTypes';
 import type { EntryCounts } from '../../domain/queries/entryQueries';
 import { formatCount, formatNumber } from '../../domain/text';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
-import { useTheme } from '../../shared/theme/useTheme';
+import { useTheme } from '../theme/useTheme';
+import { ENTRY_ICONS } from './entryIcons';
 
 export function EntryCountPills({ entryCounts }: { entryCounts: EntryCounts }): ReactElement {
   const { tw, accents } = useTheme();

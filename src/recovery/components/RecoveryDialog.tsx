@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../shared/components/Button';
+import { LoadingState } from '../../shared/components/LoadingState';
+import { Dialog } from '../../shared/overlay/Dialog';
+import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
+import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
+import type {
+  SnapshotSummary,
+  WorldRepository,
+  WorldSummary,
+} from '../../storage/worldRepositoryTypes';
+import { useSnapshotQuery } from '../hooks/useSnapshotQuery';
+import { RecoveryOfferDialog } from './RecoveryOfferDialog';
+
+const TITLE = 'This world couldn’t be opened';
+
+function findValidSnapshot(
+  repository: WorldRepository,
+  worldId: string,
+): Promise<SnapshotSummary | null> {
+  return repository.findValidSnapshot(worldId);
+}
+
+/** Looks for a valid snapshot of a missing or unreadable world, and offers it. */
+export function RecoveryDialog({ summary }: { summary: WorldSummary }): ReactElement {
+  const { close } = useCurrentOverlay();
+  const { state } = useSnapshotQuery(findValidSnapshot, summary.id);
+
+  if (state.status === 'loading') {
+    return (
+      <Dialog title={TITLE} actions={<Button label="Cancel" onPress={close} />}>
+        <LoadingState label="Looking for a restore point" />
+      </Dialog>
+    );
+  }
+  if (state.status === 'failed') {
+    return (
+      <ErrorDialog
+        title={TITLE}
+        message="Its restore points couldn’t be checked either. Nothing has been removed. Restart Realmfolio, then try again."
+      />
+    );
+  }
+  if (state.result === null) {
+    return (
+      <ErrorDialog
+        title={TITLE}
+        message={`There’s no restore point for “${summary.name}”. Nothing has been removed. If you have a backup file, import it from the world list.`}
+      />
+    );
+  }
+  return <RecoveryOfferDialog snapshot={state.result} />;
+}
