@@ -33,7 +33,12 @@ function createPlatformProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...commonConfig, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    {
+      ...commonConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

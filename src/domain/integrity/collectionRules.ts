@@ -6,17 +6,18 @@ import type { CollectionName, WorldCollections } from '../schemas/worldSchemas';
 import { toMatchKey } from '../text';
 import { doPeriodsOverlap, getConnectionPeriod } from '../years';
 
+type CharacterPair = Pick<Relationship, 'sourceCharacterId' | 'targetCharacterId'>;
+
+/** Returns a key that is equal for relationships with the same unordered pair. */
+export function getPairKey({ sourceCharacterId, targetCharacterId }: CharacterPair): string {
+  return sourceCharacterId < targetCharacterId
+    ? `${sourceCharacterId}\n${targetCharacterId}`
+    : `${targetCharacterId}\n${sourceCharacterId}`;
+}
+
 /** Returns a key that is equal for relationships with the same unordered pair and label. */
-export function getRelationshipKey({
-  sourceCharacterId,
-  targetCharacterId,
-  label,
-}: Pick<Relationship, 'sourceCharacterId' | 'targetCharacterId' | 'label'>): string {
-  const pairKey =
-    sourceCharacterId < targetCharacterId
-      ? `${sourceCharacterId}\n${targetCharacterId}`
-      : `${targetCharacterId}\n${sourceCharacterId}`;
-  return `${pairKey}\n${toMatchKey(label)}`;
+export function getRelationshipKey(relationship: CharacterPair & { label: string }): string {
+  return `${getPairKey(relationship)}\n${toMatchKey(relationship.label)}`;
 }
 
 export function getLinkKey({ fromId, toId }: Pick<Link, 'fromId' | 'toId'>): string {

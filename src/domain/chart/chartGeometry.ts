@@ -1,0 +1,89 @@
+import type { Rect } from '../geometry';
+import { groupBy } from '../groupBy';
+import { getPairKey } from '../integrity/collectionRules';
+import { memoizeByReference } from '../memoize';
+import type { Relationship } from '../schemas/connectionSchemas';
+import type { Character } from '../schemas/entrySchemas';
+import type { World } from '../schemas/worldSchemas';
+import { compareText } from '../text';
+import { getChartBounds } from './chartBounds';
+import { getLabelSize, getNameRect } from './chartMetrics';
+import type { ChartPositions } from './chartPositions';
+import { listBends } from './edgeBends';
+import { getCurvePoint, getEdgeCurve, type EdgeCurve, type EdgeEnd } from './edgeCurves';
+
+/** Routing edges around nodes takes quadratic time. */
+const MAX_ROUTED_NODE_COUNT = 80;
+
+export type ChartGraph = Pick<World, 'characters' | 'relationships'>;
+
+export interface ChartNode extends EdgeEnd {
+  character: Character;
+}
+
+export interface ChartEdge {
+  relationship: Relationship;
+  source: ChartNode;
+  target: ChartNode;
+  bend: number;
+  curve: EdgeCurve;
+}
+
+export interface ChartGeometry {
+  nodes: ChartNode[];
+  edges: ChartEdge[];
+  bounds: Rect;
+}
+
+/** Each group is sorted by id, so parallel edges keep their sides after a restart. */
+const groupByPair = memoizeByReference((relationships: readonly Relationship[]) =>
+  [...groupBy(relationships, getPairKey).values()].map((group) =>
+    group.sort((first, second) => compareText(first.id, second.id)),
+  ),
+);
+
+function buildParallelEdges(
+  relationships: readonly Relationship[],
+  [first, second]: [ChartNode, ChartNode],
+  obstacles: readonly ChartNode[],
+  textScale: number,
+): ChartEdge[] {
+  const labelSizes = relationships.map((relationship) => getLabelSize(relationship, textScale));
+  const bends = listBends(first, second, labelSizes, obstacles);
+  return relationships.map((relationship, index) => {
+    const isForward = relationship.sourceCharacterId === first.character.id;
+    const source = isForward ? first : second;
+    const target = isForward ? second : first;
+    const bend = (bends[index] ?? 0) * (isForward ? 1 : -1);
+    const curve = getEdgeCurve(source, target, bend, relationship.directed);
+    return { relationship, source, target, bend, curve };
+  });
+}
+
+/** Omits a character that is not in `positions`, and a relationship with an omitted end. */
+export function buildChartGeometry(
+  { characters, relationships }: ChartGraph,
+  positions: ChartPositions,
+  textScale = 1,
+): ChartGeometry {
+  const nodesById = new Map<string | undefined, ChartNode>();
+  for (const character of characters) {
+    const position = positions.get(character.id);
+    if (position) {
+      const { x, y } = position;
+      const nameSize = getNameRect({ character, x, y }, textScale);
+      nodesById.set(character.id, { character, x, y, nameSize });
+    }
+  }
+  const nodes = [...nodesById.values()];
+  const obstacles = nodes.length <= MAX_ROUTED_NODE_COUNT ? nodes : [];
+  const edges = groupByPair(relationships).flatMap((group) => {
+    const first = nodesById.get(group[0]?.sourceCharacterId);
+    const second = nodesById.get(group[0]?.targetCharacterId);
+    return first && second ? buildParallelEdges(group, [first, second], obstacles, textScale) : [];
+  });
+  const apexes = edges
+    .filter(({ bend }) => bend !== 0)
+    .map(({ curve }) => getCurvePoint(curve, 0.5));
+  return { nodes, edges, bounds: getChartBounds([...nodes, ...apexes]) };
+}
