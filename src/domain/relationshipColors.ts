@@ -16,3 +16,11 @@ export const RELATIONSHIP_COLORS = {
 export type RelationshipColor = (typeof RELATIONSHIP_COLORS)[keyof typeof RELATIONSHIP_COLORS];
 
 export const DEFAULT_RELATIONSHIP_COLOR: RelationshipColor = RELATIONSHIP_COLORS.Grey;
+
+const COLOR_NAMES = new Map(
+  Object.entries(RELATIONSHIP_COLORS).map(([name, color]) => [color, name]),
+);
+
+export function getRelationshipColorName(color: RelationshipColor): string {
+  return COLOR_NAMES.get(color) ?? color;
+}
