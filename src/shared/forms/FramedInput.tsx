@@ -37,7 +37,7 @@ export function FramedInput({
       <BareInput
         {...inputProps}
         style={[
-          tw.style('flex-1 self-stretch', !leading && 'pl-3', trailing ? 'pr-1' : 'pr-3'),
+          tw.style('flex-1 self-stretch', leading ? 'pl-1' : 'pl-3', trailing ? 'pr-1' : 'pr-3'),
           style,
         ]}
         onFocus={(event) => {

@@ -26,7 +26,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
       autoCorrect={false}
       returnKeyType="search"
       leading={
-        <View style={tw`pl-4 pr-2`}>
+        <View style={tw`pl-4 pr-1`}>
           <Search size={19} color={colors.secondaryText} />
         </View>
       }

@@ -1,6 +1,15 @@
 type Gradient = readonly [string, string, ...string[]];
 
-const HUE_COUNT = 360;
+/** Evening skies, from zenith to horizon. */
+const SKY_GRADIENTS = [
+  ['#2B2A66', '#9A5B93', '#F2A97E'],
+  ['#12414F', '#3F8C8A', '#CFE5BC'],
+  ['#16305E', '#4179B5', '#BFDCEC'],
+  ['#4A1F3D', '#B5505A', '#F5B971'],
+  ['#1F2452', '#5C5CB0', '#D9B8E6'],
+  ['#3D2A22', '#A8683A', '#F3D48C'],
+  ['#173B33', '#4F8A62', '#E6E3A8'],
+] as const satisfies Gradient[];
 
 /** Darkens the top and bottom of a cover so that white text and icons keep their contrast. */
 export const COVER_SCRIM: Gradient = [
@@ -12,9 +21,6 @@ export const COVER_SCRIM: Gradient = [
 
 /** Returns the gradient of a world that has no cover image. It is stable for `worldId`. */
 export function getCoverGradient(worldId: string): Gradient {
-  const hue = [...worldId].reduce(
-    (hash, character) => (hash * 31 + character.charCodeAt(0)) % HUE_COUNT,
-    0,
-  );
-  return [`hsl(${hue}, 48%, 26%)`, `hsl(${(hue + 40) % HUE_COUNT}, 52%, 54%)`];
+  const hash = [...worldId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return SKY_GRADIENTS[hash % SKY_GRADIENTS.length] ?? SKY_GRADIENTS[0];
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { getInitials } from '../../shared/images/getInitials';
 import { getCoverGradient } from '../../shared/theme/coverGradients';
 import { useTheme } from '../../shared/theme/useTheme';
 
@@ -13,29 +12,41 @@ const RIDGE_PATHS = [
   'M0 84Q70 64 150 82T290 80T400 76V100H0Z',
 ];
 
-/** The cover of a world without an image: its initial above three mountain ridges. */
-export function GeneratedCover({ id, name }: { id: string; name: string }): ReactElement {
+interface GeneratedCoverProps {
+  worldId: string;
+  /** Null where the world's name is displayed on the cover. */
+  initial: string | null;
+}
+
+/** The cover of a world without an image: its initial in a moon above three mountain ridges. */
+export function GeneratedCover({ worldId, initial }: GeneratedCoverProps): ReactElement {
   const { tw } = useTheme();
-  const gradient = getCoverGradient(id);
+  const gradient = getCoverGradient(worldId);
+  const [darkestColor] = gradient;
   return (
     <LinearGradient
       aria-hidden
       colors={gradient}
-      style={tw`flex-1 items-center justify-center pb-8`}
+      style={tw`flex-1 items-center justify-center pb-10`}
     >
+      {initial !== null && (
+        <View style={tw`rounded-full bg-on-image/15 p-2.5`}>
+          <View style={tw`size-16 items-center justify-center rounded-full bg-on-image/90`}>
+            <Text
+              allowFontScaling={false}
+              style={[tw`font-extrabold text-[32px]`, { color: darkestColor }]}
+            >
+              {initial}
+            </Text>
+          </View>
+        </View>
+      )}
       <View style={tw`absolute inset-x-0 bottom-0 h-1/2`}>
         <Svg width="100%" height="100%" viewBox="0 0 400 100" preserveAspectRatio="none">
           {RIDGE_PATHS.map((path) => (
-            <Path key={path} d={path} fill={gradient[0]} fillOpacity={0.45} />
+            <Path key={path} d={path} fill={darkestColor} fillOpacity={0.5} />
           ))}
         </Svg>
-      </View>
-      <View
-        style={tw`size-18 items-center justify-center rounded-full border-2 border-on-image/40 bg-black/20`}
-      >
-        <Text allowFontScaling={false} style={tw`font-extrabold text-[34px] text-on-image`}>
-          {getInitials(name, 1)}
-        </Text>
       </View>
     </LinearGradient>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { WorldDetails } from '../../domain/schemas/worldSchemas';
+import { getInitials } from '../../shared/images/getInitials';
 import { StoredImage } from '../../shared/images/StoredImage';
 import { COVER_SCRIM } from '../../shared/theme/coverGradients';
 import { useTheme } from '../../shared/theme/useTheme';
@@ -25,7 +26,12 @@ export function WorldCover({
       <View style={tw`absolute inset-0`}>
         <StoredImage
           imagePath={world.coverImagePath}
-          fallback={<GeneratedCover id={world.id} name={world.name} />}
+          fallback={
+            <GeneratedCover
+              worldId={world.id}
+              initial={children ? null : getInitials(world.name, 1)}
+            />
+          }
         />
       </View>
       {children && <LinearGradient colors={COVER_SCRIM} style={tw`absolute inset-0`} />}
