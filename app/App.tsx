@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { SnapshotScheduler } from '../src/recovery/components/SnapshotScheduler';
 import type { Services } from '../src/services/services';
 import type { AppRuntime } from '../src/shared/state/appContext';
 import { AppProviders } from './AppProviders';
@@ -29,6 +30,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <AppProviders runtime={runtime}>
       <RootNavigator />
+      <SnapshotScheduler />
     </AppProviders>
   );
 }

@@ -22,6 +22,7 @@ import { useAppNavigation } from '../../src/shared/state/appContext';
 import { useTheme } from '../../src/shared/theme/useTheme';
 import { EntryTimelineScreen } from '../../src/timeline/screens/EntryTimelineScreen';
 import { ErasScreen } from '../../src/timeline/screens/ErasScreen';
+import { YearSummaryScreen } from '../../src/timeline/screens/YearSummaryScreen';
 import { TrashScreen } from '../../src/trash/screens/TrashScreen';
 import { WorldSettingsScreen } from '../../src/worlds/screens/WorldSettingsScreen';
 import { AppSettingsRoute } from './AppSettingsRoute';
@@ -60,6 +61,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ImageView" component={ImageViewScreen} options={NO_BACK_SWIPE} />
         <Stack.Screen name="MapView" component={MapViewScreen} options={NO_BACK_SWIPE} />
         <Stack.Screen name="EntryTimeline" component={EntryTimelineScreen} />
+        <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
         <Stack.Screen name="Continuity" component={ContinuityScreen} />
         <Stack.Screen name="Eras" component={ErasScreen} />
         <Stack.Screen name="Tags" component={TagsScreen} />

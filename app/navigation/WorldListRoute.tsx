@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useBackupImport } from '../../src/backup/hooks/useBackupImport';
+import { useWorldRecovery } from '../../src/recovery/hooks/useWorldRecovery';
 import { useSampleWorld } from '../../src/sample/useSampleWorld';
 import { WorldListScreen } from '../../src/worlds/screens/WorldListScreen';
 
@@ -8,5 +9,12 @@ import { WorldListScreen } from '../../src/worlds/screens/WorldListScreen';
 export function WorldListRoute(): ReactElement {
   const sampleWorldAction = useSampleWorld();
   const importBackup = useBackupImport();
-  return <WorldListScreen sampleWorldAction={sampleWorldAction} onImportBackup={importBackup} />;
+  const offerRecovery = useWorldRecovery();
+  return (
+    <WorldListScreen
+      sampleWorldAction={sampleWorldAction}
+      onImportBackup={importBackup}
+      onLoadFailure={offerRecovery}
+    />
+  );
 }

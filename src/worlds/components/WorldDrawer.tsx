@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { countFindingsToReview } from '../../domain/continuity/findingReview';
 import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../../domain/entryTypes';
 import { countEntries } from '../../domain/queries/entryQueries';
 import { Button } from '../../shared/components/Button';
@@ -28,6 +29,7 @@ export function WorldDrawer({ onClose }: { onClose: () => void }): ReactElement 
   const safeArea = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const entryCounts = countEntries(world);
+  const findingCount = countFindingsToReview(world);
 
   const openScreen: AppNavigation['push'] = (...destination) => {
     onClose();
@@ -72,6 +74,7 @@ export function WorldDrawer({ onClose }: { onClose: () => void }): ReactElement 
         <DrawerRow
           label="Continuity check"
           icon={ListChecks}
+          count={findingCount > 0 ? findingCount : undefined}
           onPress={() => openScreen('Continuity')}
         />
         {divider}

@@ -7,15 +7,18 @@ import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useWorldOpener } from '../../shared/state/useWorldOpener';
 import { useTheme } from '../../shared/theme/useTheme';
-import type { WorldSummary } from '../../storage/worldRepositoryTypes';
+import type { LoadFailure, WorldSummary } from '../../storage/worldRepositoryTypes';
 import { WorldCard } from './WorldCard';
 import { WorldMenuSheet } from './WorldMenuSheet';
 
+export type LoadFailureHandler = (summary: WorldSummary, failure: LoadFailure) => void;
+
 interface WorldGridProps {
   summaries: WorldSummary[];
+  onLoadFailure: LoadFailureHandler;
 }
 
-export function WorldGrid({ summaries }: WorldGridProps): ReactElement {
+export function WorldGrid({ summaries, onLoadFailure }: WorldGridProps): ReactElement {
   const { tw } = useTheme();
   const isWideScreen = useIsWideScreen();
   const showOverlay = useOverlay();
@@ -24,7 +27,10 @@ export function WorldGrid({ summaries }: WorldGridProps): ReactElement {
 
   const opening = useAsyncAction(async (summary: WorldSummary) => {
     setSelectedWorldId(summary.id);
-    await openWorld(summary.id);
+    const { status } = await openWorld(summary.id);
+    if (status !== 'loaded') {
+      onLoadFailure(summary, status);
+    }
   });
 
   return (

@@ -8,6 +8,7 @@ import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useTheme } from '../../shared/theme/useTheme';
 import { BackupReminder } from '../components/BackupReminder';
+import { ContinuityBanner } from '../components/ContinuityBanner';
 import { CountTiles } from '../components/CountTiles';
 import { HubCover } from '../components/HubCover';
 import { HubHeader } from '../components/HubHeader';
@@ -43,6 +44,7 @@ export function OverviewScreen(): ReactElement {
       >
         <HubCover />
         <CountTiles />
+        <ContinuityBanner />
         <BackupReminder />
         <RecentEntries />
       </ScreenScrollView>

@@ -20,17 +20,19 @@ import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { CreateWorldDialog } from '../components/CreateWorldDialog';
-import { WorldGrid } from '../components/WorldGrid';
+import { WorldGrid, type LoadFailureHandler } from '../components/WorldGrid';
 import { useWorldSummaries } from '../hooks/useWorldSummaries';
 
 interface WorldListScreenProps {
   sampleWorldAction: AsyncAction;
   onImportBackup: () => void;
+  onLoadFailure: LoadFailureHandler;
 }
 
 export function WorldListScreen({
   sampleWorldAction,
   onImportBackup,
+  onLoadFailure,
 }: WorldListScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const showOverlay = useOverlay();
@@ -93,7 +95,7 @@ export function WorldListScreen({
             <TextButton label="Import a backup" onPress={onImportBackup} />
           </EmptyState>
         )}
-        {hasWorlds && <WorldGrid summaries={summaries} />}
+        {hasWorlds && <WorldGrid summaries={summaries} onLoadFailure={onLoadFailure} />}
       </ScreenScrollView>
       {hasWorlds && (
         <ScreenFooter>
