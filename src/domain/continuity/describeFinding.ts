@@ -1,12 +1,12 @@
-import { getEntry } from '../queries/entryQueries';
-import type { World } from '../schemas/worldSchemas';
-import { getConnectedEntry } from '../timeline/entryTimeline';
+import type { Entry } from '../schemas/entrySchemas';
 import type { ContinuityFinding } from './findContinuityIssues';
 
 interface FindingText {
   title: string;
   /** The parts of one sentence. Each number is a year, which the caller formats. */
   sentence: (string | number)[];
+  /** The entries that the sentence names, in its order. */
+  entries: Entry[];
 }
 
 type FindingOfRule<RuleId> = Extract<ContinuityFinding, { ruleId: RuleId }>;
@@ -41,17 +41,13 @@ function describeEventFinding(finding: FindingOfRule<'event'>): FindingText {
       year,
       '.',
     ],
+    entries: [subject, source],
   };
 }
 
-function describeMembershipFinding(
-  world: World,
-  finding: FindingOfRule<'membership'>,
-): FindingText {
-  const { source, subject, year, boundaryYear } = finding;
+function describeMembershipFinding(finding: FindingOfRule<'membership'>): FindingText {
+  const { source, subject, member, organisation, year, boundaryYear } = finding;
   const { titleEnd, verb } = getBoundaryText(finding);
-  const member = getEntry(world, 'character', source.characterId);
-  const organisation = getEntry(world, 'organisation', source.organisationId);
   const action = year === source.fromYear ? 'Joins' : 'Leaves';
   return {
     title: `${action} ${titleEnd}`,
@@ -62,16 +58,13 @@ function describeMembershipFinding(
       boundaryYear,
       '.',
     ],
+    entries: [member, organisation],
   };
 }
 
-function describeRelationshipFinding(
-  world: World,
-  finding: FindingOfRule<'relationship'>,
-): FindingText {
-  const { source, subject, year, boundaryYear } = finding;
+function describeRelationshipFinding(finding: FindingOfRule<'relationship'>): FindingText {
+  const { source, subject, partner, year, boundaryYear } = finding;
   const { titleEnd, verb } = getBoundaryText(finding);
-  const otherCharacter = getConnectedEntry(world, source, subject.id);
   const noun = source.label === '' ? 'the relationship' : `the relationship “${source.label}”`;
   const action = year === source.fromYear ? 'begins' : 'ends';
   return {
@@ -79,20 +72,21 @@ function describeRelationshipFinding(
     sentence: [
       `${subject.name} ${verb} `,
       boundaryYear,
-      `, but ${noun} with ${otherCharacter.name} ${action} in `,
+      `, but ${noun} with ${partner.name} ${action} in `,
       year,
       '.',
     ],
+    entries: [subject, partner],
   };
 }
 
-export function describeFinding(world: World, finding: ContinuityFinding): FindingText {
+export function describeFinding(finding: ContinuityFinding): FindingText {
   switch (finding.ruleId) {
     case 'event':
       return describeEventFinding(finding);
     case 'membership':
-      return describeMembershipFinding(world, finding);
+      return describeMembershipFinding(finding);
     case 'relationship':
-      return describeRelationshipFinding(world, finding);
+      return describeRelationshipFinding(finding);
   }
 }

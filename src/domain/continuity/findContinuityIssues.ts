@@ -11,8 +11,14 @@ import { findDisjointConflict, listBoundConflicts, type YearConflict } from './y
 export type ContinuityFinding = YearConflict &
   (
     | { ruleId: 'event'; source: WorldEvent; subject: Character | Organisation | Item }
-    | { ruleId: 'membership'; source: Membership; subject: Character | Organisation }
-    | { ruleId: 'relationship'; source: Relationship; subject: Character }
+    | {
+        ruleId: 'membership';
+        source: Membership;
+        subject: Character | Organisation;
+        member: Character;
+        organisation: Organisation;
+      }
+    | { ruleId: 'relationship'; source: Relationship; subject: Character; partner: Character }
   );
 
 /** Each entry linked to an event must exist in at least one year of that event. */
@@ -43,7 +49,7 @@ function findMembershipIssues(world: World): ContinuityFinding[] {
     const member = getEntry(world, 'character', source.characterId);
     for (const subject of [organisation, member]) {
       for (const conflict of listBoundConflicts(getConnectionPeriod(source), subject)) {
-        findings.push({ ruleId: 'membership', source, subject, ...conflict });
+        findings.push({ ruleId: 'membership', source, subject, member, organisation, ...conflict });
       }
     }
   }
@@ -54,10 +60,12 @@ function findMembershipIssues(world: World): ContinuityFinding[] {
 function findRelationshipIssues(world: World): ContinuityFinding[] {
   const findings: ContinuityFinding[] = [];
   for (const source of world.relationships.filter(isDated)) {
-    for (const characterId of [source.sourceCharacterId, source.targetCharacterId]) {
-      const subject = getEntry(world, 'character', characterId);
+    const first = getEntry(world, 'character', source.sourceCharacterId);
+    const second = getEntry(world, 'character', source.targetCharacterId);
+    for (const subject of [first, second]) {
+      const partner = subject === first ? second : first;
       for (const conflict of listBoundConflicts(getConnectionPeriod(source), subject)) {
-        findings.push({ ruleId: 'relationship', source, subject, ...conflict });
+        findings.push({ ruleId: 'relationship', source, subject, partner, ...conflict });
       }
     }
   }

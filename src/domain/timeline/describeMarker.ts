@@ -1,7 +1,7 @@
 import { getCategoryLabel } from '../entryTypes';
 import { formatEntryYears, getAgeInYear } from '../entryYears';
 import type { WorldEvent } from '../schemas/entrySchemas';
-import { formatCount, formatNumber } from '../text';
+import { formatCount, formatNumber, joinDetails } from '../text';
 import { getMarkerDate, type TimelineMarker } from './markers';
 
 /** The line below the name of a marker, for example "Born" and "120 – 180". */
@@ -9,10 +9,6 @@ export interface MarkerText {
   label: string;
   /** Can be empty. */
   detail: string;
-}
-
-export function joinDetails(...details: string[]): string {
-  return details.filter((detail) => detail !== '').join(' · ');
 }
 
 export function formatAge(age: number | null): string {
@@ -36,7 +32,7 @@ function describeEventMarker(marker: TimelineMarker, event: WorldEvent): MarkerT
     return { label: 'Ends', detail: dateText };
   }
   if (marker.boundary === 'start') {
-    return { label: 'Begins', detail: joinDetails(formatEntryYears(event), dateText) };
+    return { label: 'Begins', detail: joinDetails([formatEntryYears(event), dateText]) };
   }
   const duration = event.endYear - event.startYear;
   return {

@@ -9,8 +9,9 @@ import { getEntry } from '../queries/entryQueries';
 import type { Membership, Relationship } from '../schemas/connectionSchemas';
 import type { Character, Organisation } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
+import { joinDetails } from '../text';
 import { getConnectionPeriod } from '../years';
-import { describeMarker, formatAge, joinDetails, type MarkerText } from './describeMarker';
+import { describeMarker, formatAge, type MarkerText } from './describeMarker';
 import { compareByYear, compareMarkers } from './markerOrder';
 import { createMarkers, listEntryMarkers, type TimelineMarker } from './markers';
 
@@ -18,7 +19,7 @@ import { createMarkers, listEntryMarkers, type TimelineMarker } from './markers'
 export type TimelineSubject = Character | Organisation;
 
 /** Returns the entry that `connection` joins to the entry `entryId`. */
-export function getConnectedEntry(
+function getConnectedEntry(
   world: World,
   connection: Membership | Relationship,
   entryId: string,
@@ -106,5 +107,5 @@ export function describeSubjectMarker(
   }
   const { label, detail } = describeConnectedMarker(marker, subject);
   const age = subject.type === 'character' ? getAgeInYear(subject, marker.year) : null;
-  return { label, detail: joinDetails(detail, formatAge(age)) };
+  return { label, detail: joinDetails([detail, formatAge(age)]) };
 }

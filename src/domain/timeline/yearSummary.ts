@@ -8,7 +8,7 @@ import { getYearState, isConnectionInYear } from '../yearView/yearState';
 import { compareMarkers } from './markerOrder';
 import { listEntryMarkers } from './markers';
 
-interface Member {
+export interface Member {
   membership: Membership;
   character: Character;
 }

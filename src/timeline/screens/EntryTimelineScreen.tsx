@@ -1,7 +1,42 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { findEntryOfType } from '../../domain/queries/entryQueries';
+import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { IconBadge } from '../../shared/components/IconBadge';
 import { Screen } from '../../shared/layout/Screen';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { useAppNavigation } from '../../shared/state/appContext';
+import { useWorld } from '../../shared/state/useWorld';
+import { SubjectTimeline } from '../components/SubjectTimeline';
 
-export function EntryTimelineScreen(): ReactElement {
-  return <Screen title="Timeline" />;
+export function EntryTimelineScreen({ route }: StackScreenProps<'EntryTimeline'>): ReactElement {
+  const { entryId } = route.params;
+  const world = useWorld();
+  const { push } = useAppNavigation();
+  const subject =
+    findEntryOfType(world, 'character', entryId) ?? findEntryOfType(world, 'organisation', entryId);
+
+  if (!subject) {
+    return (
+      <Screen title="Timeline">
+        <ScreenScrollView>
+          <EmptyState
+            illustration={<IconBadge icon={Trash} size={64} />}
+            title="This entry was deleted"
+            message="Restore it to see its history again."
+          >
+            <Button label="Open Recently deleted" onPress={() => push('Trash')} />
+          </EmptyState>
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={subject.type === 'character' ? 'A life in order' : 'A history in order'}>
+      <SubjectTimeline subject={subject} />
+    </Screen>
+  );
 }

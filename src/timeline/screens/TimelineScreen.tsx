@@ -1,7 +1,66 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { listTimelineEntries, TIMELINE_TYPES } from '../../domain/timeline/markers';
+import { Button } from '../../shared/components/Button';
+import { CardFan } from '../../shared/components/CardFan';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { IconButton } from '../../shared/components/IconButton';
+import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import { EntryTypeSheet } from '../../shared/entries/EntryTypeSheet';
+import { MenuButton } from '../../shared/layout/MenuButton';
 import { Screen } from '../../shared/layout/Screen';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { useOverlay } from '../../shared/overlay/useOverlay';
+import { useAppNavigation } from '../../shared/state/appContext';
+import { useWorld } from '../../shared/state/useWorld';
+import { WorldTimeline } from '../components/WorldTimeline';
 
 export function TimelineScreen(): ReactElement {
-  return <Screen title="Timeline" />;
+  const world = useWorld();
+  const { push } = useAppNavigation();
+  const showOverlay = useOverlay();
+
+  function showTypeSheet(): void {
+    showOverlay(
+      <EntryTypeSheet
+        title="Add to the timeline"
+        types={TIMELINE_TYPES}
+        onSelect={(type) => push('EntryEditor', { type })}
+      />,
+    );
+  }
+
+  return (
+    <Screen
+      title="Timeline"
+      left={<MenuButton />}
+      right={<IconButton icon={Plus} label="Add to the timeline" onPress={showTypeSheet} />}
+    >
+      {listTimelineEntries(world).length > 0 ? (
+        <WorldTimeline />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            illustration={
+              <CardFan
+                left={{ icon: ENTRY_ICONS.character, accent: 'character' }}
+                center={{ icon: ENTRY_ICONS.event, accent: 'event' }}
+                right={{ icon: ENTRY_ICONS.organisation, accent: 'organisation' }}
+              />
+            }
+            title="No history yet"
+            message="Births, battles and foundings line up here as soon as you give them a year."
+          >
+            <Button
+              label="Add an event"
+              icon={Plus}
+              variant="primary"
+              onPress={() => push('EntryEditor', { type: 'event' })}
+            />
+          </EmptyState>
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { useTheme } from '../../shared/theme/useTheme';
+
+interface TimelineBandProps {
+  title: string;
+  detail: string;
+  isMuted?: boolean;
+}
+
+/** The full-width heading of an era, or of the undated entries. */
+export function TimelineBand({ title, detail, isMuted = false }: TimelineBandProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={`${title}, ${detail}`}
+      style={tw.style(
+        'surface flex-row flex-wrap items-center justify-between gap-x-3 rounded-control px-3 py-1.5',
+        isMuted ? 'border-dashed bg-page' : 'border-solid border-foreground bg-foreground',
+      )}
+    >
+      <Text style={tw.style('type-label max-w-full', !isMuted && 'text-card')}>{title}</Text>
+      <Text style={tw.style('type-caption', !isMuted && 'text-card')}>{detail}</Text>
+    </View>
+  );
+}
