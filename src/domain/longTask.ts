@@ -31,3 +31,12 @@ export function createYieldPoint(control?: TaskControl): YieldPoint {
     }
   };
 }
+
+/** Returns a yield point for one phase of a task, which fills the progress from `start` to `end`. */
+export function limitToPhase(
+  yieldPoint: YieldPoint,
+  { start, end }: { start: number; end: number },
+): YieldPoint {
+  return (fraction) =>
+    yieldPoint(fraction === undefined ? undefined : start + fraction * (end - start));
+}
