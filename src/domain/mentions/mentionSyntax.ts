@@ -13,17 +13,15 @@ interface MentionSpan {
   label: string;
 }
 
-/** Returns the label of `mentionText`, which is a match of `MENTION_PATTERN`. */
-export function getMentionLabel(mentionText: string): string {
-  return mentionText.slice(2, -2).trim();
-}
-
 export function findMentionSpans(notes: string): MentionSpan[] {
-  return Array.from(notes.matchAll(MENTION_PATTERN), ({ 0: mentionText, index }) => ({
-    start: index,
-    end: index + mentionText.length,
-    label: getMentionLabel(mentionText),
-  }));
+  return Array.from(
+    notes.matchAll(MENTION_PATTERN),
+    ({ 0: mentionText, 1: label = '', index }) => ({
+      start: index,
+      end: index + mentionText.length,
+      label: label.trim(),
+    }),
+  );
 }
 
 export function formatMention(label: string): string {

@@ -1,25 +1,31 @@
 import type { Link, Membership, Relationship } from '../schemas/connectionSchemas';
 import type { World } from '../schemas/worldSchemas';
+import { createIdLookup } from './createIdLookup';
+
+const lookUpMemberships = createIdLookup((membership: Membership) => [
+  membership.characterId,
+  membership.organisationId,
+]);
+const lookUpOutgoingLinks = createIdLookup((link: Link) => [link.fromId]);
+const lookUpIncomingLinks = createIdLookup((link: Link) => [link.toId]);
+const lookUpRelationships = createIdLookup((relationship: Relationship) => [
+  relationship.sourceCharacterId,
+  relationship.targetCharacterId,
+]);
 
 /** Returns the memberships in which `entryId` is the character or the organisation. */
 export function listMemberships(world: World, entryId: string): Membership[] {
-  return world.memberships.filter(
-    (membership) => membership.characterId === entryId || membership.organisationId === entryId,
-  );
+  return lookUpMemberships(world.memberships, entryId);
 }
 
 export function listOutgoingLinks(world: World, entryId: string): Link[] {
-  return world.links.filter((link) => link.fromId === entryId);
+  return lookUpOutgoingLinks(world.links, entryId);
 }
 
 export function listIncomingLinks(world: World, entryId: string): Link[] {
-  return world.links.filter((link) => link.toId === entryId);
+  return lookUpIncomingLinks(world.links, entryId);
 }
 
 export function listRelationships(world: World, characterId: string): Relationship[] {
-  return world.relationships.filter(
-    (relationship) =>
-      relationship.sourceCharacterId === characterId ||
-      relationship.targetCharacterId === characterId,
-  );
+  return lookUpRelationships(world.relationships, characterId);
 }

@@ -1,6 +1,12 @@
+import { ENTRY_TYPES } from '../entryTypes';
 import type { Entry, WorldLocation } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
-import { getEntry, listEntries } from './entryQueries';
+import { createIdLookup } from './createIdLookup';
+import { getEntry, listEntriesOfType } from './entryQueries';
+
+const lookUpContainedEntries = createIdLookup(({ locationId }: Entry) =>
+  locationId === null ? [] : [locationId],
+);
 
 /** Returns the locations that contain `entry`, outermost first. */
 export function listAncestorLocations(world: World, entry: Entry): WorldLocation[] {
@@ -16,5 +22,7 @@ export function listAncestorLocations(world: World, entry: Entry): WorldLocation
 
 /** Returns the entries directly inside `locationId`, including child locations. */
 export function listEntriesAtLocation(world: World, locationId: string): Entry[] {
-  return listEntries(world).filter((entry) => entry.locationId === locationId);
+  return ENTRY_TYPES.flatMap((type) =>
+    lookUpContainedEntries(listEntriesOfType(world, type), locationId),
+  );
 }

@@ -1,5 +1,8 @@
 import type { Pin, WorldMap } from '../schemas/mapSchemas';
 import type { World } from '../schemas/worldSchemas';
+import { createIdLookup } from './createIdLookup';
+
+const lookUpEntryPins = createIdLookup((pin: Pin) => [pin.entityId]);
 
 export function findMap(world: World, mapId: string): WorldMap | undefined {
   return world.maps.find((map) => map.id === mapId);
@@ -10,5 +13,5 @@ export function listMapPins(world: World, mapId: string): Pin[] {
 }
 
 export function listEntryPins(world: World, entryId: string): Pin[] {
-  return world.pins.filter((pin) => pin.entityId === entryId);
+  return lookUpEntryPins(world.pins, entryId);
 }

@@ -1,0 +1,92 @@
+import { Hooks, Lexer, Tokenizer, type Token, type Tokens } from 'marked';
+
+import { MENTION_PATTERN } from '../mentions/mentionSyntax';
+
+/** Deeper nesting overflows the lexer's stack, or takes it exponential time. */
+const MAX_NESTING_DEPTH = 10;
+
+const URL_PATTERN = /https?:\/\/[^\s*[]*[^\s*_[]/;
+/** Text in which `*` and `_` are not emphasis. */
+const VERBATIM_PATTERN = new RegExp(`${MENTION_PATTERN.source}|${URL_PATTERN.source}`, 'gu');
+const TEXT_PATTERN = new RegExp(String.raw`^(?:${VERBATIM_PATTERN.source}|[^*_\\])+`, 'u');
+const SUPPORTED_ESCAPE_PATTERN = /^\\[*_#>+.-]/;
+
+class NestingDepthError extends Error {}
+
+function matchNothing(): undefined {
+  return undefined;
+}
+
+class NotesTokenizer extends Tokenizer {
+  private depth = 0;
+
+  override autolink = matchNothing;
+  override br = matchNothing;
+  override code = matchNothing;
+  override codespan = matchNothing;
+  override def = matchNothing;
+  override fences = matchNothing;
+  override html = matchNothing;
+  override lheading = matchNothing;
+  override link = matchNothing;
+  override reflink = matchNothing;
+  override tag = matchNothing;
+
+  override blockquote(source: string): Tokens.Blockquote | undefined {
+    return this.limitDepth(() => super.blockquote(source));
+  }
+
+  override list(source: string): Tokens.List | undefined {
+    return this.limitDepth(() => super.list(source));
+  }
+
+  override emStrong(
+    ...ruleArguments: Parameters<Tokenizer['emStrong']>
+  ): Tokens.Em | Tokens.Strong | undefined {
+    return this.limitDepth(() => super.emStrong(...ruleArguments));
+  }
+
+  override escape(source: string): Tokens.Escape | undefined {
+    return SUPPORTED_ESCAPE_PATTERN.test(source) ? super.escape(source) : undefined;
+  }
+
+  override inlineText(source: string): Tokens.Text {
+    const raw = TEXT_PATTERN.exec(source)?.[0] ?? source.charAt(0);
+    return { type: 'text', raw, text: raw };
+  }
+
+  private limitDepth<Result>(runRule: () => Result): Result {
+    if (this.depth > MAX_NESTING_DEPTH) {
+      throw new NestingDepthError(`depth exceeds MAX_NESTING_DEPTH ${MAX_NESTING_DEPTH}`);
+    }
+    this.depth += 1;
+    const result = runRule();
+    this.depth -= 1;
+    return result;
+  }
+}
+
+class NotesHooks extends Hooks {
+  override emStrongMask(source: string): string {
+    return source.replace(VERBATIM_PATTERN, (text) => 'a'.repeat(text.length));
+  }
+}
+
+/**
+ * Lexes headings, emphasis, lists, quotes and rules; all other Markdown remains text. Returns null
+ * if `notes` are nested too deeply.
+ */
+export function lexNotes(notes: string): Token[] | null {
+  try {
+    return Lexer.lex(notes, {
+      gfm: false,
+      tokenizer: new NotesTokenizer(),
+      hooks: new NotesHooks(),
+    });
+  } catch (error) {
+    if (error instanceof NestingDepthError) {
+      return null;
+    }
+    throw error;
+  }
+}

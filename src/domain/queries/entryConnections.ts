@@ -1,0 +1,80 @@
+import { MIN_YEAR } from '../limits';
+import { compareByName } from '../nameOrder';
+import type { Relationship } from '../schemas/connectionSchemas';
+import type { Entry } from '../schemas/entrySchemas';
+import type { Pin, WorldMap } from '../schemas/mapSchemas';
+import type { World } from '../schemas/worldSchemas';
+import { compareText, joinDetails } from '../text';
+import { formatPeriod, getConnectionPeriod } from '../years';
+import { listConnectionGroups, type Connection, type ConnectionGroup } from './connectionGroups';
+import { listRelationships } from './connectionQueries';
+import { getEntry } from './entryQueries';
+import { findMap, listEntryPins } from './mapQueries';
+
+export interface RelationshipConnection extends Connection {
+  relationship: Relationship;
+}
+
+export interface PinConnection {
+  pin: Pin;
+  map: WorldMap;
+}
+
+export interface EntryConnections {
+  groups: ConnectionGroup[];
+  relationships: RelationshipConnection[];
+  pins: PinConnection[];
+}
+
+function resolveRelationship(
+  world: World,
+  subject: Entry,
+  relationship: Relationship,
+): RelationshipConnection {
+  const { sourceCharacterId, targetCharacterId, directed } = relationship;
+  const isSource = sourceCharacterId === subject.id;
+  const direction = `${isSource ? 'From' : 'To'} ${subject.name}`;
+  return {
+    key: relationship.id,
+    relationship,
+    entry: getEntry(world, 'character', isSource ? targetCharacterId : sourceCharacterId),
+    detail: joinDetails([
+      directed ? direction : 'Both ways',
+      formatPeriod(getConnectionPeriod(relationship)),
+    ]),
+  };
+}
+
+function compareRelationships(
+  first: RelationshipConnection,
+  second: RelationshipConnection,
+): number {
+  return (
+    compareByName(first.entry, second.entry) ||
+    (first.relationship.fromYear ?? MIN_YEAR) - (second.relationship.fromYear ?? MIN_YEAR) ||
+    compareText(first.relationship.label, second.relationship.label)
+  );
+}
+
+function listPinConnections(world: World, subject: Entry): PinConnection[] {
+  return listEntryPins(world, subject.id)
+    .flatMap((pin) => {
+      const map = findMap(world, pin.mapId);
+      return map ? { pin, map } : [];
+    })
+    .sort(
+      (first, second) =>
+        compareByName(first.map, second.map) || compareText(first.pin.note, second.pin.note),
+    );
+}
+
+/** Resolves and orders the connections of `subject`, in time that depends only on their number. */
+export function getEntryConnections(world: World, subject: Entry): EntryConnections {
+  return {
+    groups: listConnectionGroups(world, subject),
+    relationships: listRelationships(world, subject.id)
+      .map((relationship) => resolveRelationship(world, subject, relationship))
+      .sort(compareRelationships),
+    pins: listPinConnections(world, subject),
+  };
+}
