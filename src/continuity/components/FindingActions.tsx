@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import type { ContinuityFinding } from '../../domain/continuity/findContinuityIssues';
+import {
+  markFindingIntended,
+  markFindingToReview,
+  type FindingStatus,
+} from '../../domain/continuity/findingReview';
+import { Button } from '../../shared/components/Button';
+import { ButtonRow } from '../../shared/components/ButtonRow';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { showToast } from '../../shared/overlay/showToast';
+import { useOverlay } from '../../shared/overlay/useOverlay';
+import { RelationshipSheet } from '../../shared/relationships/RelationshipSheet';
+import { useAppNavigation } from '../../shared/state/appContext';
+import { useWorldUpdate, type SaveResult } from '../../shared/state/useWorldUpdate';
+
+export interface FindingProps {
+  finding: ContinuityFinding;
+  status: FindingStatus;
+}
+
+export function FindingActions({ finding, status }: FindingProps): ReactElement {
+  const updateWorld = useWorldUpdate();
+  const { push } = useAppNavigation();
+  const showOverlay = useOverlay();
+
+  function markToReview(): Promise<SaveResult> {
+    return updateWorld((world) => markFindingToReview(world, finding));
+  }
+
+  async function markIntended(): Promise<void> {
+    const result = await updateWorld((world, { createId }) =>
+      markFindingIntended(world, finding, createId),
+    );
+    if (result.isSaved) {
+      showToast({
+        message: 'Marked as intended',
+        action: { label: 'Undo', onPress: markToReview },
+      });
+    }
+  }
+
+  function openEditor(): void {
+    if (finding.ruleId === 'relationship') {
+      showOverlay(<RelationshipSheet relationship={finding.source} />);
+      return;
+    }
+    // For a membership, the editor of the subject holds both of the conflicting years.
+    const entry = finding.ruleId === 'event' ? finding.source : finding.subject;
+    push('EntryEditor', { type: entry.type, entryId: entry.id });
+  }
+
+  const statusChange = useAsyncAction(status === 'intended' ? markToReview : markIntended);
+
+  return (
+    <ButtonRow>
+      <Button
+        label={status === 'intended' ? 'Review again' : 'It’s intended'}
+        isBusy={statusChange.isPending}
+        onPress={statusChange.run}
+      />
+      {status === 'toReview' && <Button label="Fix" variant="primary" onPress={openEditor} />}
+    </ButtonRow>
+  );
+}
