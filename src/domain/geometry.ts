@@ -45,3 +45,8 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
     second.y < first.y + first.height
   );
 }
+
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}

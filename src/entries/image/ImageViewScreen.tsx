@@ -1,7 +1,46 @@
-import type { ReactElement } from 'react';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
 
+import type { Size } from '../../domain/geometry';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { IconBadge } from '../../shared/components/IconBadge';
+import { StoredImage } from '../../shared/images/StoredImage';
 import { Screen } from '../../shared/layout/Screen';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { useTheme } from '../../shared/theme/useTheme';
+import { ZoomableImage } from './ZoomableImage';
 
-export function ImageViewScreen(): ReactElement {
-  return <Screen title="Image" />;
+function MissingImageState(): ReactElement {
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration={<IconBadge icon={ImageOff} size={64} />}
+        title="This image is missing"
+        message="Go back and choose it again."
+      />
+    </ScreenScrollView>
+  );
+}
+
+export function ImageViewScreen({ route }: StackScreenProps<'ImageView'>): ReactElement {
+  const { imagePath, title } = route.params;
+  const { tw } = useTheme();
+  const [imageSize, setImageSize] = useState<Size | null>(null);
+  return (
+    <Screen title={title}>
+      {imageSize ? (
+        <ZoomableImage imagePath={imagePath} imageSize={imageSize} label={title} />
+      ) : (
+        // An entry does not store the size of its image, so an invisible load measures it.
+        <StoredImage
+          imagePath={imagePath}
+          fallback={<MissingImageState />}
+          contentFit="contain"
+          style={tw`flex-1 opacity-0`}
+          onLoad={({ source }) => setImageSize(source)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
+import type { Point } from '../../domain/geometry';
 import { useHaptics } from '../hooks/useHaptics';
 import type { CameraLimits } from './camera';
-import type { Point } from './geometry';
 import type { HitTarget } from './hitTest';
 import type { ViewportController } from './useViewport';
 import { createViewportGesture, type TouchStart, type ViewportPress } from './viewportGestures';

@@ -1,5 +1,13 @@
 // A worklet captures the functions that it calls when it is defined, so each callee comes first.
-import { clamp, getCenter, type Insets, type Point, type Rect, type Size } from './geometry';
+import {
+  clamp,
+  getCenter,
+  getDistance,
+  type Insets,
+  type Point,
+  type Rect,
+  type Size,
+} from '../../domain/geometry';
 
 /** Maps content to screen coordinates: screenPoint = contentPoint * scale + (x, y). */
 export interface Camera {
@@ -138,6 +146,5 @@ export function getMomentumCamera(camera: Camera, velocity: Point, limits: Camer
 /** Ignores differences that are only rounding errors. */
 export function isSameCamera(first: Camera, second: Camera): boolean {
   'worklet';
-  const distance = Math.hypot(first.x - second.x, first.y - second.y);
-  return distance < 0.01 && Math.abs(first.scale / second.scale - 1) < 1e-6;
+  return getDistance(first, second) < 0.01 && Math.abs(first.scale / second.scale - 1) < 1e-6;
 }

@@ -1,5 +1,5 @@
+import { getDistance, type Point } from '../../domain/geometry';
 import { toScreenPoint, type Camera } from './camera';
-import type { Point } from './geometry';
 
 /** A circular touch target at the content point (x, y). Targets are copied to the UI thread. */
 export interface HitTarget extends Point {
@@ -23,7 +23,7 @@ export function findHitTarget(
   let nearestDistance = Infinity;
   for (const target of targets) {
     const { x, y } = toScreenPoint(camera, target);
-    const distance = Math.hypot(screenPoint.x - x, screenPoint.y - y - (target.offsetY ?? 0));
+    const distance = getDistance(screenPoint, { x, y: y + (target.offsetY ?? 0) });
     if (distance <= target.radius && distance <= nearestDistance) {
       nearestTarget = target;
       nearestDistance = distance;

@@ -1,5 +1,5 @@
+import { clamp, containsPoint, type Rect, type Size } from '../../domain/geometry';
 import { toContentPoint, type Camera } from './camera';
-import { clamp, containsPoint, type Rect, type Size } from './geometry';
 
 const MIN_OVERSCAN_RATIO = 0.1;
 const MAX_OVERSCAN_RATIO = 0.35;

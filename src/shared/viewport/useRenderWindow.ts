@@ -3,8 +3,8 @@ import { PixelRatio } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '../../domain/geometry';
 import { isSameCamera, type Camera } from './camera';
-import type { Size } from './geometry';
 import { getRenderWindow, isWindowExhausted, type RenderWindow } from './renderWindow';
 
 /** A fast pan exhausts the overscan every few frames. */

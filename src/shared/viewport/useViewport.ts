@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { getCenter, type Point, type Size } from '../../domain/geometry';
 import { animateCamera, TRANSITION_DURATION_MS } from './animateCamera';
 import {
   getCameraLimits,
@@ -13,7 +14,6 @@ import {
   type CameraLimits,
   type CameraOptions,
 } from './camera';
-import { getCenter, type Point, type Size } from './geometry';
 import type { RenderWindow } from './renderWindow';
 import { useRenderWindow } from './useRenderWindow';
 
@@ -33,6 +33,8 @@ export interface ViewportController {
   limits: CameraLimits | null;
   /** Null until the viewport has a size. Changes when the camera stops or leaves the window. */
   renderWindow: RenderWindow | null;
+  /** Returns the content point at the centre of the view. */
+  getCenterPoint: () => Point;
   fitContent: () => void;
   /** Centres the content point `point`, zooming in to `minScale` if the scale is smaller. */
   centerOn: (point: Point, minScale?: number) => void;
@@ -59,6 +61,12 @@ export function useViewport(options: ViewportOptions): ViewportController {
     }
   }
 
+  function getCenterPoint(): Point {
+    return limits
+      ? toContentPoint(camera.get(), getCenter(limits.frame))
+      : getCenter(options.contentBounds);
+  }
+
   function fitContent(): void {
     moveCamera(getFitCamera);
   }
@@ -77,10 +85,8 @@ export function useViewport(options: ViewportOptions): ViewportController {
       return;
     }
     const nextLimits = getCameraLimits(nextSize, options);
-    const current = camera.get();
-    const center = limits && toContentPoint(current, getCenter(limits.frame));
-    const nextCamera = center
-      ? getCenteredCamera(center, current.scale, nextLimits)
+    const nextCamera = size
+      ? getCenteredCamera(getCenterPoint(), camera.get().scale, nextLimits)
       : getInitialCamera(nextLimits);
     camera.set(nextCamera);
     redrawWindow(nextCamera);
@@ -104,6 +110,7 @@ export function useViewport(options: ViewportOptions): ViewportController {
     dragPosition,
     limits,
     renderWindow,
+    getCenterPoint,
     fitContent,
     centerOn,
     zoomBy,

@@ -7,6 +7,7 @@ import {
 import { cancelAnimation, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Point } from '../../domain/geometry';
 import { animateCamera, TRANSITION_DURATION_MS } from './animateCamera';
 import {
   getDoubleTapCamera,
@@ -18,7 +19,6 @@ import {
   type Camera,
   type CameraLimits,
 } from './camera';
-import type { Point } from './geometry';
 import { findHitTarget, type HitTarget } from './hitTest';
 
 const TOUCH_SLOP = 10;

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+import * as z from 'zod';
+
+import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { nameSchema } from '../../domain/schemas/fieldSchemas';
+import { mapSchema } from '../../domain/schemas/mapSchemas';
+import { Button } from '../../shared/components/Button';
+import { FieldMessage } from '../../shared/forms/FieldMessage';
+import { FormTextField } from '../../shared/forms/FormTextField';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { Sheet } from '../../shared/overlay/Sheet';
+import { useGuardedClose } from '../../shared/overlay/useGuardedClose';
+import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
+import { useAppNavigation, useServices } from '../../shared/state/appContext';
+import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
+import { addMap } from '../utils/mapMutations';
+import { MapImageField } from './MapImageField';
+
+const formSchema = z.object({
+  name: nameSchema,
+  image: mapSchema
+    .pick({ imagePath: true, width: true, height: true })
+    .nullable()
+    .refine((image) => image !== null, 'Add an image of your map'),
+});
+
+/** Asks for a name and an image, then opens the new map. */
+export function NewMapSheet(): ReactElement {
+  const { createId } = useServices();
+  const updateWorld = useWorldUpdate();
+  const navigation = useAppNavigation();
+  const { close } = useCurrentOverlay();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: '', image: null },
+  });
+  const { value: pickedImage, onChange: setImage } = useController({
+    control,
+    name: 'image',
+  }).field;
+  const { isDirty, errors } = useFormState({ control });
+  const dismiss = useGuardedClose(isDirty);
+
+  const submission = useAsyncAction(
+    handleSubmit(async ({ name, image }) => {
+      const mapId = createId();
+      const result = await updateWorld((world) => addMap(world, { id: mapId, name, ...image }));
+      if (result.isSaved) {
+        close();
+        navigation.push('MapView', { mapId });
+      } else {
+        setError('root', { message: result.message });
+      }
+    }),
+  );
+
+  return (
+    <Sheet
+      title="New map"
+      onDismiss={dismiss}
+      actions={
+        <>
+          <Button label="Cancel" onPress={dismiss} />
+          <Button
+            label="Save map"
+            variant="primary"
+            isBusy={submission.isPending}
+            onPress={submission.run}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Map name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        lengthLimit={MAX_NAME_LENGTH}
+      />
+      <MapImageField image={pickedImage} error={errors.image?.message} onPick={setImage} />
+      <FieldMessage message={errors.root?.message} />
+    </Sheet>
+  );
+}

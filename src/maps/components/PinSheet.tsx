@@ -1,0 +1,131 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Move from 'lucide-react-native/icons/move';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+
+import { MAX_PIN_NOTE_LENGTH } from '../../domain/limits';
+import { getEntry } from '../../domain/queries/entryQueries';
+import { PINNABLE_ENTRY_TYPES, pinSchema, type Pin } from '../../domain/schemas/mapSchemas';
+import { Button } from '../../shared/components/Button';
+import { CardList } from '../../shared/components/CardList';
+import { ListRow } from '../../shared/components/ListRow';
+import { MenuList } from '../../shared/components/MenuList';
+import { EntryPickerSheet } from '../../shared/entries/EntryPickerSheet';
+import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
+import { FieldMessage } from '../../shared/forms/FieldMessage';
+import { FormTextField } from '../../shared/forms/FormTextField';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { Sheet } from '../../shared/overlay/Sheet';
+import { useGuardedClose } from '../../shared/overlay/useGuardedClose';
+import { useCurrentOverlay, useOverlay } from '../../shared/overlay/useOverlay';
+import { useUndoableUpdate } from '../../shared/state/useUndoableUpdate';
+import { useWorld } from '../../shared/state/useWorld';
+import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
+import { putPin, removePin } from '../utils/mapMutations';
+import { PinnedEntryCaption } from './PinnedEntryCaption';
+
+const formSchema = pinSchema.pick({ note: true });
+
+interface PinSheetProps {
+  pin: Pin;
+  onSave?: () => void;
+  /** Given only for a stored pin. Called after the form is saved. */
+  onMove?: () => void;
+}
+
+/** Edits the entry and the note of a new or stored pin. */
+export function PinSheet({ pin, onSave, onMove }: PinSheetProps): ReactElement {
+  const isNew = onMove === undefined;
+  const world = useWorld();
+  const updateWorld = useWorldUpdate();
+  const updateWithUndo = useUndoableUpdate();
+  const showOverlay = useOverlay();
+  const { close } = useCurrentOverlay();
+  const [entry, setEntry] = useState(() => getEntry(world, pin.entityType, pin.entityId));
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { note: pin.note },
+  });
+  const { isDirty, errors } = useFormState({ control });
+  const dismiss = useGuardedClose(isDirty || entry.id !== pin.entityId);
+
+  const submission = useAsyncAction((onSaved?: () => void) =>
+    handleSubmit(async ({ note }) => {
+      const editedPin = { ...pin, entityType: entry.type, entityId: entry.id, note: note.trim() };
+      const result = await updateWorld((current) => putPin(current, editedPin));
+      if (result.isSaved) {
+        close();
+        onSaved?.();
+      } else {
+        setError('root', { message: result.message });
+      }
+    })(),
+  );
+
+  const removal = useAsyncAction(async () => {
+    const result = await updateWithUndo({
+      message: 'Pin removed',
+      apply: (current) => removePin(current, pin.id),
+      revert: (current) => putPin(current, pin),
+    });
+    if (result.isSaved) {
+      close();
+    }
+  });
+
+  function showEntryPicker(): void {
+    showOverlay(
+      <EntryPickerSheet
+        title="What goes here?"
+        types={PINNABLE_ENTRY_TYPES}
+        onSelect={([selectedEntry]) => setEntry(selectedEntry)}
+      />,
+    );
+  }
+
+  return (
+    <Sheet
+      title={isNew ? 'New pin' : 'Edit pin'}
+      onDismiss={dismiss}
+      actions={
+        <>
+          <Button label="Cancel" onPress={dismiss} />
+          <Button
+            label="Save pin"
+            variant="primary"
+            isBusy={submission.isPending || removal.isPending}
+            onPress={() => submission.run(onSave)}
+          />
+        </>
+      }
+    >
+      <CardList>
+        <ListRow
+          title={entry.name}
+          subtitle={<PinnedEntryCaption entry={entry} />}
+          accessibleName={`${entry.name}. Change entry`}
+          leading={<EntryThumbnail entry={entry} />}
+          onPress={showEntryPicker}
+        />
+      </CardList>
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="What happens here?"
+        multiline
+        lengthLimit={MAX_PIN_NOTE_LENGTH}
+      />
+      <FieldMessage message={errors.root?.message} />
+      {!isNew && (
+        <MenuList
+          items={[
+            { label: 'Move pin', icon: Move, onPress: () => submission.run(onMove) },
+            { label: 'Remove pin', icon: Trash, tone: 'danger', onPress: removal.run },
+          ]}
+        />
+      )}
+    </Sheet>
+  );
+}
