@@ -34,13 +34,13 @@ function getBackupStatus(
     return {
       accent: 'item',
       title,
-      message: 'You’ve made changes since. Export again to keep them.',
+      message: 'You’ve made changes since then. Export again so that your backup has them too.',
     };
   }
   return {
     accent: 'organisation',
     title,
-    message: 'Nothing has changed since. Make sure the file is where you put it.',
+    message: 'Check that the file arrived where you sent it. You’ve made no changes since.',
   };
 }
 

@@ -6,9 +6,6 @@ import { Button } from '../../shared/components/Button';
 import { useBackupExport } from '../hooks/useBackupExport';
 
 export function SaveBackupButton({ exporter }: { exporter: DirectoryExporter }): ReactElement {
-  const { run, isPending } = useBackupExport({
-    sendFile: async (uri) => (await exporter.saveFile(uri)) === 'saved',
-    confirmation: 'Backup saved to your folder',
-  });
+  const { run, isPending } = useBackupExport((uri) => exporter.saveFile(uri));
   return <Button label="Save to a folder" icon={FolderDown} isBusy={isPending} onPress={run} />;
 }

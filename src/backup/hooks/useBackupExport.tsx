@@ -11,14 +11,11 @@ import { exportBackup } from '../utils/exportBackup';
 import { useBackupFailureHandler } from './useBackupFailureHandler';
 import { useExportRecorder } from './useExportRecorder';
 
-interface BackupDestination {
-  /** Resolves to false if the user is known to have cancelled. */
-  sendFile: (uri: string) => Promise<boolean>;
-  confirmation: string;
-}
+/** The outcome is "unknown" for the share sheet, which reports neither success nor cancellation. */
+type SendFile = (uri: string) => Promise<'saved' | 'cancelled' | 'unknown'>;
 
-/** Returns an action that writes a backup of the open world and sends it to a destination. */
-export function useBackupExport({ sendFile, confirmation }: BackupDestination): {
+/** Returns an action that writes a backup of the open world and passes it to `sendFile`. */
+export function useBackupExport(sendFile: SendFile): {
   run: () => void;
   isPending: boolean;
 } {
@@ -33,21 +30,22 @@ export function useBackupExport({ sendFile, confirmation }: BackupDestination): 
     const { file, missingImageCount } = await runWithProgress('Preparing your backup', (control) =>
       exportBackup(services, world, control),
     );
-    if (!(await sendFile(file.uri))) {
+    const outcome = await sendFile(file.uri);
+    if (outcome === 'cancelled') {
       await file.remove();
       return;
     }
     recordExport(world.id, services.getTime());
-    if (missingImageCount === 0) {
-      showToast({ message: confirmation });
-      return;
+    if (missingImageCount > 0) {
+      showOverlay(
+        <ErrorDialog
+          title={`Exported without ${formatCount(missingImageCount, 'image')}`}
+          message="Everything else is in the backup. Where you see a placeholder, choose the picture again, then export once more."
+        />,
+      );
+    } else if (outcome === 'saved') {
+      showToast({ message: 'Backup saved to your folder' });
     }
-    showOverlay(
-      <ErrorDialog
-        title={`Exported without ${formatCount(missingImageCount, 'image')}`}
-        message="Everything else is in the backup. Where you see a placeholder, choose the picture again, then export once more."
-      />,
-    );
   }
 
   return useAsyncAction(() => exportWorld().catch(handleFailure));
