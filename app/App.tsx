@@ -2,6 +2,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { SnapshotScheduler } from '../src/recovery/components/SnapshotScheduler';
+import { IndexWarmer } from '../src/search/components/IndexWarmer';
 import type { Services } from '../src/services/services';
 import type { AppRuntime } from '../src/shared/state/appContext';
 import { AppProviders } from './AppProviders';
@@ -31,6 +32,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
     <AppProviders runtime={runtime}>
       <RootNavigator />
       <SnapshotScheduler />
+      <IndexWarmer />
     </AppProviders>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { BackupScreen } from '../../src/backup/screens/BackupScreen';
 import { ContinuityScreen } from '../../src/continuity/screens/ContinuityScreen';
+import { ConnectionListScreen } from '../../src/entries/detail/connections/ConnectionListScreen';
 import { EntryDetailScreen } from '../../src/entries/detail/EntryDetailScreen';
 import { EntryEditorScreen } from '../../src/entries/editor/EntryEditorScreen';
 import { ImageViewScreen } from '../../src/entries/image/ImageViewScreen';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="WorldSettings" component={WorldSettingsScreen} />
         <Stack.Screen name="EntryList" component={EntryListScreen} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="ConnectionList" component={ConnectionListScreen} />
         <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
         <Stack.Screen name="ImageView" component={ImageViewScreen} options={NO_BACK_SWIPE} />
         <Stack.Screen name="MapView" component={MapViewScreen} options={NO_BACK_SWIPE} />

@@ -23,7 +23,7 @@ const indexByLabelKey = memoizeByReference((entries: readonly Entry[]) =>
 );
 
 /** Returns the one entry that `label` names, or undefined if there are none or several. */
-export function findEntryByLabel(world: World, label: string): Entry | undefined {
+function findEntryByLabel(world: World, label: string): Entry | undefined {
   const labelKey = toLabelKey(label);
   const matches = ENTRY_TYPES.flatMap(
     (type) => indexByLabelKey(listEntriesOfType(world, type)).get(labelKey) ?? [],
@@ -33,7 +33,7 @@ export function findEntryByLabel(world: World, label: string): Entry | undefined
   return bestMatches.length === 1 ? bestMatches[0] : undefined;
 }
 
-function findBinding(mentions: readonly Mention[], label: string): Mention | undefined {
+export function findBinding(mentions: readonly Mention[], label: string): Mention | undefined {
   return mentions.find((mention) => mention.label === label);
 }
 
@@ -54,6 +54,10 @@ export function resolveMention(
 ): Entry | undefined {
   const binding = findBinding(mentions, label);
   return binding && findEntry(world, binding.entryId);
+}
+
+export function listUnresolvedLabels(world: World, { notes, mentions }: MentionSource): string[] {
+  return listLabels(notes).filter((label) => !resolveMention(world, mentions, label));
 }
 
 /** Returns a binding to `target`. Its label is numbered if the name means another entry. */

@@ -1,6 +1,6 @@
 import { memoizeByReference } from '../memoize';
 import { putEntries } from '../mutations/entryMutations';
-import { findEntry, listEntries } from '../queries/entryQueries';
+import { getEntry, listEntries } from '../queries/entryQueries';
 import type { Entry, Mention } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { bindMentions, listUnboundLabels, toLabelKey } from './mentionBindings';
@@ -18,12 +18,9 @@ export function bindPendingMentions(world: World, newEntry: Entry): World {
   return putEntries(world, boundEntries);
 }
 
-/** Adds `mention` to the entry `sourceId`, replacing any binding of the same label. */
-export function putMention(world: World, sourceId: string, mention: Mention): World {
-  const source = findEntry(world, sourceId);
-  if (!source) {
-    throw new Error(`world ${world.id} has no entry with sourceId ${sourceId}`);
-  }
-  const otherMentions = source.mentions.filter(({ label }) => label !== mention.label);
-  return putEntries(world, [{ ...source, mentions: [...otherMentions, mention] }]);
+/** Adds `mention` to the stored version of `source`, replacing any binding of the same label. */
+export function putMention(world: World, source: Entry, mention: Mention): World {
+  const storedSource = getEntry(world, source.type, source.id);
+  const otherMentions = storedSource.mentions.filter(({ label }) => label !== mention.label);
+  return putEntries(world, [{ ...storedSource, mentions: [...otherMentions, mention] }]);
 }

@@ -23,6 +23,8 @@ export type StackParams = {
   WorldSettings: undefined;
   EntryList: { type: EntryType };
   EntryDetail: { entryId: string };
+  /** An entry type selects the connected entries of that type. */
+  ConnectionList: { entryId: string; section: EntryType | 'relationship' | 'pin' | 'mention' };
   /** Without `entryId`, the editor creates an entry. */
   EntryEditor: { type: EntryType; entryId?: string; initialName?: string };
   ImageView: { imagePath: string; title: string };

@@ -1,0 +1,50 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { restoreFromTrash } from '../../domain/trash/restoreFromTrash';
+import { Button } from '../../shared/components/Button';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { IconBadge } from '../../shared/components/IconBadge';
+import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { Screen } from '../../shared/layout/Screen';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { useAppNavigation } from '../../shared/state/appContext';
+import { useWorld } from '../../shared/state/useWorld';
+import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
+import { findDeletedEntry } from './findDeletedEntry';
+import { HubButton } from './HubButton';
+
+/** The screen for an entry that was deleted while it was in the navigation history. */
+export function MissingEntry({ entryId }: { entryId: string }): ReactElement {
+  const deletedEntry = findDeletedEntry(useWorld(), entryId);
+  const { goBack } = useAppNavigation();
+  const updateWorld = useWorldUpdate();
+  const restoration = useAsyncAction(() =>
+    updateWorld((world) => restoreFromTrash(world, entryId)),
+  );
+  return (
+    <Screen right={<HubButton />}>
+      <ScreenScrollView>
+        <EmptyState
+          illustration={<IconBadge icon={Trash} size={64} />}
+          title="This entry was deleted"
+          message={
+            deletedEntry
+              ? `${deletedEntry.name} is in Recently deleted, and can come back with every connection.`
+              : 'It’s no longer part of this world.'
+          }
+        >
+          {deletedEntry && (
+            <Button
+              label="Restore"
+              variant="primary"
+              isBusy={restoration.isPending}
+              onPress={restoration.run}
+            />
+          )}
+          <Button label="Go back" onPress={goBack} />
+        </EmptyState>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

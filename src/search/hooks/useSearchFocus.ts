@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+interface SearchFocus {
+  inputRef: RefObject<TextInput | null>;
+  /** Call before opening a screen, so that the keyboard stays closed on the return. */
+  releaseFocus: () => void;
+}
+
+/** Focuses the search field whenever the user switches to its tab. */
+export function useSearchFocus(): SearchFocus {
+  const isTabFocused = useIsFocused();
+  const inputRef = useRef<TextInput>(null);
+  const isReturningRef = useRef(false);
+
+  useEffect(() => {
+    if (!isTabFocused) {
+      inputRef.current?.blur();
+    } else if (isReturningRef.current) {
+      isReturningRef.current = false;
+    } else {
+      inputRef.current?.focus();
+    }
+  }, [isTabFocused]);
+
+  function releaseFocus(): void {
+    isReturningRef.current = true;
+    inputRef.current?.blur();
+  }
+
+  return { inputRef, releaseFocus };
+}
