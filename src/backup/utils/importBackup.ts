@@ -1,11 +1,16 @@
 import { copyWorld } from '../../domain/copyWorld';
-import { createYieldPoint, type TaskControl, type YieldPoint } from '../../domain/longTask';
+import {
+  createYieldPoint,
+  limitToPhase,
+  type TaskControl,
+  type YieldPoint,
+} from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { PickedDocument } from '../../services/documentServices';
 import type { ReadHandle } from '../../services/fileStore';
 import type { Services } from '../../services/services';
 import { readZipDirectory } from '../../storage/archive/readZipDirectory';
-import { writeTransferFile, type TransferFile } from '../../storage/archive/transferFiles';
+import { withPickedDocument } from '../../storage/archive/withPickedDocument';
 import { assertWithinLimit, MAX_ARCHIVE_SIZE } from '../../storage/archive/zipLimits';
 import type { WorldRepository } from '../../storage/worldRepositoryTypes';
 import { assertFreeSpace } from './backupErrors';
@@ -23,23 +28,6 @@ export interface ImportedBackup {
   world: World;
   /** The number of referenced images that the archive does not contain. */
   missingImageCount: number;
-}
-
-function limitToPhase(yieldPoint: YieldPoint, { start, end }: typeof DATA_PHASE): YieldPoint {
-  return (fraction = 1) => yieldPoint(start + fraction * (end - start));
-}
-
-/** A picked document cannot be read by offset, so it is copied to the cache first. */
-async function copyToCache(services: Services, document: PickedDocument): Promise<TransferFile> {
-  try {
-    assertWithinLimit('document.size', document.size ?? 0, MAX_ARCHIVE_SIZE);
-    await assertFreeSpace(services.cacheFiles, document.size ?? 0);
-    return await writeTransferFile(services, { baseName: 'import', suffix: '.zip' }, (path) =>
-      services.cacheFiles.copyFromUri(document.uri, path),
-    );
-  } finally {
-    await services.releaseTemporaryFile(document.uri).catch(services.logError);
-  }
 }
 
 async function importArchive(
@@ -79,22 +67,18 @@ async function importArchive(
 }
 
 /** Adds the backup in `document` as a new world with new ids. A failure changes nothing. */
-export async function importBackup(
+export function importBackup(
   services: Services,
   repository: WorldRepository,
   document: PickedDocument,
   control?: TaskControl,
 ): Promise<ImportedBackup> {
-  const archive = await copyToCache(services, document);
-  try {
-    const input = await services.cacheFiles.openForReading(archive.path);
-    try {
-      return await importArchive(services, repository, input, createYieldPoint(control));
-    } finally {
-      // The world may already be committed, so a failure to close must not fail the import.
-      await input.close().catch(services.logError);
-    }
-  } finally {
-    await archive.remove();
+  async function checkSize(size: number): Promise<void> {
+    assertWithinLimit('document.size', size, MAX_ARCHIVE_SIZE);
+    await assertFreeSpace(services.cacheFiles, size);
   }
+
+  return withPickedDocument(services, document, checkSize, (input) =>
+    importArchive(services, repository, input, createYieldPoint(control)),
+  );
 }
