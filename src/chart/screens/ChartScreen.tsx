@@ -1,7 +1,47 @@
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { IconButton } from '../../shared/components/IconButton';
+import { MenuButton } from '../../shared/layout/MenuButton';
 import { Screen } from '../../shared/layout/Screen';
+import { useOverlay } from '../../shared/overlay/useOverlay';
+import { RelationshipSheet } from '../../shared/relationships/RelationshipSheet';
+import { useWorld } from '../../shared/state/useWorld';
+import { ChartView } from '../components/ChartView';
+import { EmptyChart } from '../components/EmptyChart';
+import { RelationshipListSheet } from '../components/RelationshipListSheet';
+import { useChartFilter } from '../hooks/useChartFilter';
 
 export function ChartScreen(): ReactElement {
-  return <Screen title="Relationships" />;
+  const hasChart = useWorld().characters.length >= 2;
+  const showOverlay = useOverlay();
+  const filterState = useChartFilter();
+  const { filter, focusCharacter } = filterState;
+  return (
+    <Screen
+      title="Relationships"
+      left={<MenuButton />}
+      right={
+        hasChart && (
+          <>
+            <IconButton
+              icon={List}
+              label="Show as a list"
+              onPress={() => showOverlay(<RelationshipListSheet filter={filter} />)}
+            />
+            <IconButton
+              icon={Plus}
+              label="Add relationship"
+              onPress={() =>
+                showOverlay(<RelationshipSheet sourceCharacterId={focusCharacter?.id} />)
+              }
+            />
+          </>
+        )
+      }
+    >
+      {hasChart ? <ChartView filterState={filterState} /> : <EmptyChart />}
+    </Screen>
+  );
 }

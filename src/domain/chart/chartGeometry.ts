@@ -1,4 +1,4 @@
-import type { Rect } from '../geometry';
+import { getDistance, type Rect } from '../geometry';
 import { groupBy } from '../groupBy';
 import { getPairKey } from '../integrity/collectionRules';
 import { memoizeByReference } from '../memoize';
@@ -25,6 +25,8 @@ export interface ChartEdge {
   relationship: Relationship;
   source: ChartNode;
   target: ChartNode;
+  /** The distance between the two nodes. */
+  length: number;
   bend: number;
   curve: EdgeCurve;
 }
@@ -33,6 +35,10 @@ export interface ChartGeometry {
   nodes: ChartNode[];
   edges: ChartEdge[];
   bounds: Rect;
+}
+
+export function compareByLength(first: ChartEdge, second: ChartEdge): number {
+  return first.length - second.length;
 }
 
 /** Each group is sorted by id, so parallel edges keep their sides after a restart. */
@@ -50,13 +56,14 @@ function buildParallelEdges(
 ): ChartEdge[] {
   const labelSizes = relationships.map((relationship) => getLabelSize(relationship, textScale));
   const bends = listBends(first, second, labelSizes, obstacles);
+  const length = getDistance(first, second);
   return relationships.map((relationship, index) => {
     const isForward = relationship.sourceCharacterId === first.character.id;
     const source = isForward ? first : second;
     const target = isForward ? second : first;
     const bend = (bends[index] ?? 0) * (isForward ? 1 : -1);
     const curve = getEdgeCurve(source, target, bend, relationship.directed);
-    return { relationship, source, target, bend, curve };
+    return { relationship, source, target, length, bend, curve };
   });
 }
 

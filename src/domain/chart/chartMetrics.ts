@@ -3,6 +3,7 @@ import type { Point, Rect, Size } from '../geometry';
 import { memoizeByReference } from '../memoize';
 import type { Relationship } from '../schemas/connectionSchemas';
 import type { Character } from '../schemas/entrySchemas';
+import { estimateTextWidth } from '../textWidth';
 
 export const NODE_RADIUS = 31;
 export const CHART_FONT_SIZE = 13;
@@ -10,38 +11,16 @@ export const NAME_HEIGHT = 18;
 export const LABEL_HEIGHT = 24;
 export const LABEL_PADDING = 9;
 export const EDGE_WIDTH = 2.5;
-const NAME_PADDING = 4;
+export const NAME_PADDING = 4;
 const MAX_NAME_WIDTH = 132;
 /** Up to this `textScale`, a name is truncated to its node's footprint. */
 export const MAX_FITTED_TEXT_SCALE = 1.5;
 
-const NARROW_CHARACTERS = new Set(" .,:;!'’-fijlrtI");
-const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
-
-function estimateCharacterWidth(character: string): number {
-  if (character >= FIRST_FULL_WIDTH_CHARACTER) {
-    return 1.05;
-  }
-  if (NARROW_CHARACTERS.has(character)) {
-    return 0.33;
-  }
-  return /[A-Zmw]/.test(character) ? 0.78 : 0.58;
-}
-
-/** React Native cannot measure text before it is rendered. */
-function estimateTextWidth(text: string): number {
-  let emCount = 0;
-  for (const character of text) {
-    emCount += estimateCharacterWidth(character);
-  }
-  return emCount * CHART_FONT_SIZE;
-}
-
 const estimateNameWidth = memoizeByReference(
-  ({ name }: Character) => estimateTextWidth(name) + 2 * NAME_PADDING,
+  ({ name }: Character) => estimateTextWidth(name, CHART_FONT_SIZE) + 2 * NAME_PADDING,
 );
 const estimateLabelWidth = memoizeByReference(
-  ({ label }: Relationship) => estimateTextWidth(label) + 2 * LABEL_PADDING,
+  ({ label }: Relationship) => estimateTextWidth(label, CHART_FONT_SIZE) + 2 * LABEL_PADDING,
 );
 
 export function getMaxNameWidth(textScale: number): number {

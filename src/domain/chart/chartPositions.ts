@@ -69,3 +69,12 @@ export function storeChartPositions(world: World, positions: ChartPositions): Wo
   });
   return putRecords(world, 'chartPositions', changedRecords);
 }
+
+/** Also stores the free positions of the other characters, which the move would otherwise change. */
+export function moveChartNode(world: World, characterId: string, { x, y }: Point): World {
+  const position = { x: Math.round(x), y: Math.round(y) };
+  return storeChartPositions(
+    world,
+    new Map(resolveChartPositions(world)).set(characterId, position),
+  );
+}

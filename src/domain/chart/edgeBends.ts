@@ -1,4 +1,4 @@
-import type { Point, Size } from '../geometry';
+import { getDistance, type Point, type Size } from '../geometry';
 import { LABEL_HEIGHT, NODE_RADIUS } from './chartMetrics';
 import { getDirection } from './edgeCurves';
 
@@ -10,7 +10,7 @@ const DETOUR_NODE_DISTANCE = NODE_RADIUS + 32;
 /** Returns the bend that takes the line from `source` to `target` around a node on it, or 0. */
 function getNodeDetour(source: Point, target: Point, obstacles: readonly Point[]): number {
   const direction = getDirection(source, target);
-  const length = Math.hypot(target.x - source.x, target.y - source.y);
+  const length = getDistance(source, target);
   for (const obstacle of obstacles) {
     const x = obstacle.x - source.x;
     const y = obstacle.y - source.y;

@@ -1,5 +1,5 @@
 import type { Point, Rect, Size } from '../geometry';
-import type { ChartEdge, ChartNode } from './chartGeometry';
+import { compareByLength, type ChartEdge, type ChartNode } from './chartGeometry';
 import { getCenteredRect, getLabelSize, getNameRect, getPortraitRect } from './chartMetrics';
 import { getCurvePoint } from './edgeCurves';
 import { createRectIndex, type RectIndex } from './rectIndex';
@@ -33,10 +33,6 @@ function findLabelPoint({ curve }: ChartEdge, size: Size, occupiedRects: RectInd
   return bestPoint;
 }
 
-function getSquaredLength({ source, target }: ChartEdge): number {
-  return (target.x - source.x) ** 2 + (target.y - source.y) ** 2;
-}
-
 /**
  * Positions each label on its edge, clear of portraits, names, arrowheads, `obstacles` and the
  * other labels. Omits an empty label, and one for which its edge has no free space.
@@ -60,7 +56,7 @@ export function placeLabels(
   // Short edges have the fewest free points, so they are placed first.
   const labelledEdges = edges
     .filter(({ relationship }) => relationship.label !== '')
-    .sort((first, second) => getSquaredLength(first) - getSquaredLength(second));
+    .sort(compareByLength);
   const labels: PlacedLabel[] = [];
   for (const edge of labelledEdges) {
     const size = getLabelSize(edge.relationship, textScale);

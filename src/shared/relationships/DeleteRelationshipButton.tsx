@@ -4,9 +4,8 @@ import { putRecords, removeRecords } from '../../domain/mutations/recordMutation
 import type { Relationship } from '../../domain/schemas/connectionSchemas';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../overlay/ConfirmDialog';
-import { showToast } from '../overlay/showToast';
 import { useOverlay } from '../overlay/useOverlay';
-import { useWorldUpdate } from '../state/useWorldUpdate';
+import { useUndoableUpdate } from '../state/useUndoableUpdate';
 
 interface DeleteRelationshipButtonProps {
   relationship: Relationship;
@@ -19,22 +18,17 @@ export function DeleteRelationshipButton({
   isDisabled,
   onDeleted,
 }: DeleteRelationshipButtonProps): ReactElement {
-  const updateWorld = useWorldUpdate();
+  const updateWithUndo = useUndoableUpdate();
   const showOverlay = useOverlay();
 
   async function deleteRelationship(): Promise<void> {
-    const result = await updateWorld((world) =>
-      removeRecords(world, 'relationships', ({ id }) => id === relationship.id),
-    );
+    const result = await updateWithUndo({
+      message: 'Deleted the relationship',
+      apply: (world) => removeRecords(world, 'relationships', ({ id }) => id === relationship.id),
+      revert: (world) => putRecords(world, 'relationships', [relationship]),
+    });
     if (result.isSaved) {
       onDeleted();
-      showToast({
-        message: 'Deleted the relationship',
-        action: {
-          label: 'Undo',
-          onPress: () => updateWorld((world) => putRecords(world, 'relationships', [relationship])),
-        },
-      });
     }
   }
 

@@ -1,0 +1,55 @@
+import { getPairKey } from '../../src/domain/integrity/collectionRules';
+import { RELATIONSHIP_COLORS } from '../../src/domain/relationshipColors';
+import type { Relationship } from '../../src/domain/schemas/connectionSchemas';
+import type { World } from '../../src/domain/schemas/worldSchemas';
+import { buildCharacter, buildChartPosition, buildRelationship, buildWorld } from './builders';
+
+const FIRST_NAMES = ['Maren', 'Corin', 'Ilya', 'Orla', 'Tam', 'Dessa', 'Pip', 'Sabe', 'Aldric'];
+const LABELS = ['rivals', 'mother of', 'loves', 'mentor of', 'owes', 'spies on', 'friends'];
+const COLORS = Object.values(RELATIONSHIP_COLORS);
+
+export const ADA = buildCharacter({ id: 'ada', name: 'Ada Reed' });
+export const BRAM = buildCharacter({ id: 'bram', name: 'Bram Holt' });
+export const CLEO = buildCharacter({ id: 'cleo', name: 'Cleo Marsh' });
+
+/** Returns a world with `ADA` and `BRAM` side by side, and `CLEO` below them. */
+export function buildTriangleWorld(overrides: Partial<World> = {}): World {
+  return buildWorld({
+    characters: [ADA, BRAM, CLEO],
+    chartPositions: [
+      buildChartPosition(ADA, 0, 0),
+      buildChartPosition(BRAM, 240, 0),
+      buildChartPosition(CLEO, 120, 220),
+    ],
+    ...overrides,
+  });
+}
+
+/** Returns a world with seeded random relationships and no chart positions. */
+export function buildRandomChartWorld(
+  characterCount: number,
+  relationshipCount: number,
+  seed = 1,
+): World {
+  let state = seed;
+  function pickValue<Value>(values: readonly Value[]): Value {
+    state = (state * 48_271) % 2_147_483_647;
+    return values[state % values.length]!;
+  }
+
+  const characters = Array.from({ length: characterCount }, (_, index) =>
+    buildCharacter({ name: `${pickValue(FIRST_NAMES)} ${index + 1}` }),
+  );
+  const relationshipsByPair = new Map<string, Relationship>();
+  while (relationshipsByPair.size < relationshipCount) {
+    const relationship = buildRelationship(pickValue(characters), pickValue(characters), {
+      label: pickValue(LABELS),
+      color: pickValue(COLORS),
+      directed: pickValue([true, false]),
+    });
+    if (relationship.sourceCharacterId !== relationship.targetCharacterId) {
+      relationshipsByPair.set(getPairKey(relationship), relationship);
+    }
+  }
+  return buildWorld({ characters, relationships: [...relationshipsByPair.values()] });
+}
