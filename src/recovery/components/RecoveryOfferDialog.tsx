@@ -66,7 +66,7 @@ export function RecoveryOfferDialog({ snapshot }: { snapshot: SnapshotSummary })
       <View style={tw`gap-2.5 rounded-control bg-page p-3`}>
         <SnapshotDetails snapshot={snapshot} isNewest />
       </View>
-      {errorMessage !== undefined && <FieldMessage message={errorMessage} />}
+      <FieldMessage message={errorMessage} />
     </Dialog>
   );
 }
