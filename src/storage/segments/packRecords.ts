@@ -5,7 +5,7 @@ import type { RecordGroups, WorldRecord } from './storedWorld';
  * UTF-16 units of records per stored value. Android cannot read a value over about 2 MB, and a
  * one-record save rewrites the records of at most two values.
  */
-export const MAX_PACK_LENGTH = 130_000;
+const MAX_PACK_LENGTH = 130_000;
 
 export interface RecordPack {
   records: RecordGroups;
