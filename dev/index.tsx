@@ -5,12 +5,14 @@ import { App } from '../app/App';
 import { createDeviceServices } from '../src/device/createDeviceServices';
 import type { Services } from '../src/services/services';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { enableInputGrowth } from './preview/enableInputGrowth';
 
 function registerApp(services: Services): void {
   registerRootComponent(() => <App services={services} />);
 }
 
 if (Platform.OS === 'web') {
+  enableInputGrowth();
   void createPreviewServices().then(registerApp);
 } else {
   registerApp(createDeviceServices());
