@@ -1,7 +1,64 @@
-import type { ReactElement } from 'react';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
+import { listWorldTags } from '../../domain/tags/tagQueries';
+import { foldText, formatCount } from '../../domain/text';
+import { CardFan } from '../../shared/components/CardFan';
+import { EmptyState } from '../../shared/components/EmptyState';
+import { SearchField } from '../../shared/forms/SearchField';
+import { PageBlock } from '../../shared/layout/PageBlock';
 import { Screen } from '../../shared/layout/Screen';
+import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { VirtualList } from '../../shared/layout/VirtualList';
+import { useWorld } from '../../shared/state/useWorld';
+import { useTheme } from '../../shared/theme/useTheme';
+import { TagRow } from './TagRow';
 
 export function TagsScreen(): ReactElement {
-  return <Screen title="Tags" />;
+  const { tw } = useTheme();
+  const tags = listWorldTags(useWorld());
+  const [query, setQuery] = useState('');
+  const foldedQuery = foldText(query.trim());
+
+  if (tags.length === 0) {
+    return (
+      <Screen title="Tags">
+        <ScreenScrollView>
+          <EmptyState
+            illustration={
+              <CardFan
+                left={{ icon: Tag, accent: 'location' }}
+                center={{ icon: Tag, accent: 'item' }}
+                right={{ icon: Tag, accent: 'character' }}
+              />
+            }
+            title="No tags yet"
+            message="Add tags while you edit an entry, then filter the lists, the timeline and the chart by them."
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Tags">
+      <PageBlock>
+        <SearchField
+          placeholder={`Search ${formatCount(tags.length, 'tag')}`}
+          autoCapitalize="none"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </PageBlock>
+      <VirtualList
+        data={tags.filter((tag) => foldText(tag.name).includes(foldedQuery))}
+        scrollResetKey={foldedQuery}
+        keyExtractor={(tag) => tag.name}
+        renderItem={({ item: tag }) => <TagRow tag={tag} />}
+        ListEmptyComponent={
+          <Text style={tw`type-secondary px-4 py-6 text-center`}>No tag matches your search.</Text>
+        }
+      />
+    </Screen>
+  );
 }
