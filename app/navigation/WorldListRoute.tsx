@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useBackupImport } from '../../src/backup/hooks/useBackupImport';
+import { DraftOffers } from '../../src/entries/editor/drafts/DraftOffers';
 import { useWorldRecovery } from '../../src/recovery/hooks/useWorldRecovery';
 import { useSampleWorld } from '../../src/sample/useSampleWorld';
 import { WorldListScreen } from '../../src/worlds/screens/WorldListScreen';
@@ -12,6 +13,7 @@ export function WorldListRoute(): ReactElement {
   const offerRecovery = useWorldRecovery();
   return (
     <WorldListScreen
+      notices={<DraftOffers />}
       sampleWorldAction={sampleWorldAction}
       onImportBackup={importBackup}
       onLoadFailure={offerRecovery}

@@ -21,6 +21,8 @@ interface ChipProps {
   isDashed?: boolean;
   /** When defined, the chip is a filter and has the checkbox role. */
   isSelected?: boolean;
+  /** Marks a chip with `isSelected` as one of several exclusive choices. */
+  role?: 'radio';
   onPress: () => void;
 }
 
@@ -66,12 +68,13 @@ export function Chip(props: ChipProps): ReactElement {
     isSelected,
     onPress,
   } = props;
+  const defaultRole = isSelected === undefined ? 'button' : 'checkbox';
   const theme = useTheme();
   const { tw } = theme;
   const { classes, labelColor, detailColor } = getChipColors(theme, props);
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={props.role ?? defaultRole}
       aria-checked={isSelected}
       aria-label={accessibleName}
       onPress={onPress}

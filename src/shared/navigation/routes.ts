@@ -25,7 +25,7 @@ export type StackParams = {
   EntryDetail: { entryId: string };
   /** An entry type selects the connected entries of that type. */
   ConnectionList: { entryId: string; section: EntryType | 'relationship' | 'pin' | 'mention' };
-  /** Without `entryId`, the editor creates an entry. */
+  /** Without `entryId`, or with that of a new entry's draft, the editor creates an entry. */
   EntryEditor: { type: EntryType; entryId?: string; initialName?: string };
   ImageView: { imagePath: string; title: string };
   MapView: { mapId: string; pinId?: string };

@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../shared/components/Button';
 import { CardFan } from '../../shared/components/CardFan';
@@ -24,12 +24,15 @@ import { WorldGrid, type LoadFailureHandler } from '../components/WorldGrid';
 import { useWorldSummaries } from '../hooks/useWorldSummaries';
 
 interface WorldListScreenProps {
+  /** Shown above the worlds. */
+  notices: ReactNode;
   sampleWorldAction: AsyncAction;
   onImportBackup: () => void;
   onLoadFailure: LoadFailureHandler;
 }
 
 export function WorldListScreen({
+  notices,
   sampleWorldAction,
   onImportBackup,
   onLoadFailure,
@@ -95,6 +98,7 @@ export function WorldListScreen({
             <TextButton label="Import a backup" onPress={onImportBackup} />
           </EmptyState>
         )}
+        {hasWorlds && notices}
         {hasWorlds && <WorldGrid summaries={summaries} onLoadFailure={onLoadFailure} />}
       </ScreenScrollView>
       {hasWorlds && (

@@ -1,0 +1,72 @@
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { get, type FieldErrors } from 'react-hook-form';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
+import { useTheme } from '../../../shared/theme/useTheme';
+import type { FormValues } from '../form/formValues';
+import { ErrorAnchorContext, type ErrorAnchors } from './ErrorAnchor';
+
+/** The space between the caret and the keyboard. It fits the mention bar or a row of suggestions. */
+const CARET_CLEARANCE = 96;
+
+export interface FormScrollHandle {
+  scrollToFirstError: (errors: FieldErrors<FormValues>) => Promise<void>;
+}
+
+interface FormScrollViewProps {
+  ref: Ref<FormScrollHandle>;
+  /** Blocks input, which a save in progress would not include. */
+  isDisabled: boolean;
+  children: ReactNode;
+}
+
+function measureTop(view: View, container: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(container, (_, top) => resolve(top)));
+}
+
+export function FormScrollView({ ref, isDisabled, children }: FormScrollViewProps): ReactElement {
+  const { tw } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const [anchors] = useState((): ErrorAnchors => new Map());
+
+  useImperativeHandle(ref, () => ({
+    async scrollToFirstError(errors) {
+      const content = contentRef.current;
+      const invalidAnchors = [...anchors].filter(([, names]) =>
+        names.some((name) => get(errors, name)),
+      );
+      if (content && invalidAnchors.length > 0) {
+        const tops = await Promise.all(invalidAnchors.map(([view]) => measureTop(view, content)));
+        scrollViewRef.current?.scrollTo({ y: Math.min(...tops), animated: !isMotionReduced });
+      }
+    },
+  }));
+
+  return (
+    <ScreenScrollView
+      ref={scrollViewRef}
+      bottomOffset={CARET_CLEARANCE}
+      keyboardDismissMode="interactive"
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[tw`gap-2.5`, { pointerEvents: isDisabled ? 'none' : 'auto' }]}
+      >
+        <ErrorAnchorContext value={anchors}>{children}</ErrorAnchorContext>
+      </View>
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { MAX_ROLE_LENGTH } from '../../../domain/limits';
+import { toIntegerText } from '../../../domain/years';
+import { Button } from '../../../shared/components/Button';
+import { TextButton } from '../../../shared/components/TextButton';
+import { FieldMessage } from '../../../shared/forms/FieldMessage';
+import { FormPeriodInputs } from '../../../shared/forms/FormPeriodInputs';
+import { FormTextField } from '../../../shared/forms/FormTextField';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { Sheet } from '../../../shared/overlay/Sheet';
+import { showToast } from '../../../shared/overlay/showToast';
+import { useGuardedClose } from '../../../shared/overlay/useGuardedClose';
+import { useCurrentOverlay, useOverlay } from '../../../shared/overlay/useOverlay';
+import { useServices } from '../../../shared/state/appContext';
+import { AS_EDIT, membershipFormSchema, type EntryForm } from '../form/formSchema';
+import {
+  createConnection,
+  putConnections,
+  type Connection,
+  type ResolvedConnection,
+} from './connectionChanges';
+import { findMembershipWarning, getOrganisationPeriod, parsePeriod } from './membershipWarning';
+
+export interface MembershipProps extends ResolvedConnection {
+  form: EntryForm;
+}
+
+/** Edits the role and years of one membership, and writes them to `form`. */
+export function MembershipSheet({ form, connection, target }: MembershipProps): ReactElement {
+  const { createId } = useServices();
+  const showOverlay = useOverlay();
+  const { close } = useCurrentOverlay();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(membershipFormSchema),
+    defaultValues: {
+      role: connection.role,
+      startYear: toIntegerText(connection.startYear),
+      endYear: toIntegerText(connection.endYear),
+    },
+  });
+  const { isDirty } = useFormState({ control });
+  const dismiss = useGuardedClose(isDirty);
+  const warning = findMembershipWarning(
+    parsePeriod(useWatch({ control, name: ['startYear', 'endYear'] })),
+    getOrganisationPeriod(target, parsePeriod(form.getValues(['startYear', 'endYear']))),
+  );
+
+  function applyDetails(details: Omit<Connection, 'id' | 'targetId'>): void {
+    const changes = putConnections(form.getValues('connections'), [{ ...connection, ...details }]);
+    form.setValue('connections', changes, AS_EDIT);
+    close();
+    if (warning !== null) {
+      showToast({ tone: 'warning', message: `${warning}. You can still save.` });
+    }
+  }
+
+  const submission = useAsyncAction(handleSubmit(applyDetails));
+  const rejoining = useAsyncAction(
+    handleSubmit((details) => {
+      applyDetails(details);
+      const nextConnection = createConnection(createId(), target.id);
+      showOverlay(<MembershipSheet form={form} connection={nextConnection} target={target} />);
+    }),
+  );
+
+  return (
+    <Sheet
+      title={target.name}
+      onDismiss={dismiss}
+      actions={
+        <>
+          <Button label="Cancel" onPress={dismiss} />
+          <Button label="Done" variant="primary" onPress={submission.run} />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="role"
+        label="Role"
+        placeholder="Founder, captain, spy…"
+        lengthLimit={MAX_ROLE_LENGTH}
+        autoFocus={connection.role === ''}
+      />
+      <FormPeriodInputs
+        control={control}
+        startName="startYear"
+        endName="endYear"
+        startLabel="Join year"
+        endLabel="Leave year"
+      />
+      <FieldMessage isWarning message={warning} />
+      <TextButton label="Add another role or period" icon={Plus} onPress={rejoining.run} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createMention } from '../../../domain/mentions/mentionBindings';
+import { formatMention } from '../../../domain/mentions/mentionSyntax';
+import type { Entry } from '../../../domain/schemas/entrySchemas';
+import type { World } from '../../../domain/schemas/worldSchemas';
+import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import type { TextRange } from './mentionQuery';
+
+/** Shared by the notes input and the mention bar, which is outside the scroll view. */
+interface NotesState {
+  /** Null until the user places the caret. */
+  caretIndex: number | null;
+  isFocused: boolean;
+  /** Controls the selection of the input from an insertion until the next input event. */
+  requestedSelection: TextRange | undefined;
+}
+
+export interface NotesProps extends SectionProps {
+  notesStore: StoreApi<NotesState>;
+}
+
+export function createNotesStore(): StoreApi<NotesState> {
+  return createStore<NotesState>(() => ({
+    caretIndex: null,
+    isFocused: false,
+    requestedSelection: undefined,
+  }));
+}
+
+/** Replaces `range` of the notes with a mention of `target`, and moves the caret after it. */
+export function insertMention(
+  { form, notesStore }: NotesProps,
+  world: World,
+  target: Entry,
+  range: TextRange,
+): void {
+  const [notes, mentions] = form.getValues(['notes', 'mentions']);
+  const textBefore = notes.slice(0, range.start);
+  const textAfter = notes.slice(range.end);
+  const mention = createMention(world, target, { notes: textBefore + textAfter, mentions });
+  const mentionText = formatMention(mention.label);
+  const caretIndex = textBefore.length + mentionText.length;
+
+  form.setValue('mentions', [...mentions, mention], AS_EDIT);
+  form.setValue('notes', textBefore + mentionText + textAfter, AS_EDIT);
+  notesStore.setState({ caretIndex, requestedSelection: { start: caretIndex, end: caretIndex } });
+}

@@ -1,0 +1,55 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import { compareByName } from '../../../domain/nameOrder';
+import { Button } from '../../../shared/components/Button';
+import { CardList } from '../../../shared/components/CardList';
+import { IconBadge } from '../../../shared/components/IconBadge';
+import { ListRow } from '../../../shared/components/ListRow';
+import { VirtualList } from '../../../shared/layout/VirtualList';
+import { Sheet } from '../../../shared/overlay/Sheet';
+import { useCurrentOverlay } from '../../../shared/overlay/useOverlay';
+import { useWorld } from '../../../shared/state/useWorld';
+import { useTheme } from '../../../shared/theme/useTheme';
+import { MapThumbnail } from './MapThumbnail';
+
+export function MapPickerSheet({ onSelect }: { onSelect: (mapId: string) => void }): ReactElement {
+  const { tw } = useTheme();
+  const { close } = useCurrentOverlay();
+  const maps = [...useWorld().maps].sort(compareByName);
+
+  if (maps.length === 0) {
+    return (
+      <Sheet
+        title="No maps yet"
+        badge={<IconBadge icon={MapIcon} tone="map" size={60} />}
+        actions={<Button label="OK" onPress={close} />}
+      >
+        <Text style={tw`type-body text-center text-secondary`}>
+          Add one in the Maps tab, then choose it here. This location’s pin will open it.
+        </Text>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title="Choose a map" isFullHeight actions={<Button label="Cancel" onPress={close} />}>
+      <VirtualList
+        data={maps}
+        keyExtractor={(map) => map.id}
+        renderItem={({ item: map }) => (
+          <CardList>
+            <ListRow
+              title={map.name}
+              leading={<MapThumbnail map={map} />}
+              onPress={() => {
+                close();
+                onSelect(map.id);
+              }}
+            />
+          </CardList>
+        )}
+      />
+    </Sheet>
+  );
+}
