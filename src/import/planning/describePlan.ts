@@ -1,0 +1,48 @@
+import { formatCount } from '../../domain/text';
+import type { Mapping } from '../mapping/mapping';
+import type { ImportPlan } from './importPlan';
+import { quoteText } from './rowReport';
+
+const COUNTED_RECORD_TYPES = [
+  'character',
+  'organisation',
+  'item',
+  'event',
+  'location',
+  'membership',
+  'link',
+] as const;
+
+/** Returns for example "a, b and c". Hermes has no `Intl.ListFormat`. */
+function formatList(parts: readonly string[]): string {
+  return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
+}
+
+/** Returns for example "917 characters". */
+export function describeImportedRows({ importedRows, mapping }: ImportPlan): string {
+  return formatCount(importedRows.length, mapping.rowType);
+}
+
+/** Returns a sentence about the records that the rows create besides their own, or null. */
+export function describeExtraRecords({ records, mapping }: ImportPlan): string | null {
+  const parts = COUNTED_RECORD_TYPES.filter(
+    (type) => type !== mapping.rowType && records[`${type}s`].length > 0,
+  ).map((type) => formatCount(records[`${type}s`].length, `new ${type}`));
+  return parts.length === 0 ? null : `Plus ${formatList(parts)}.`;
+}
+
+/** Returns a sentence about the parts of the file that the import leaves out, or null. */
+export function describeOmissions({ spreadsheet, headerRow, columns }: Mapping): string | null {
+  const parts: string[] = [];
+  const leadingRowCount = headerRow === null ? 0 : spreadsheet.rows.indexOf(headerRow);
+  if (leadingRowCount > 0) {
+    parts.push(`${formatCount(leadingRowCount, 'row')} above the header`);
+  }
+  const labels = columns
+    .filter(({ target }) => target === 'ignored')
+    .map(({ label }) => quoteText(label));
+  if (labels.length > 0) {
+    parts.push(`the ${labels.length === 1 ? 'column' : 'columns'} ${formatList(labels)}`);
+  }
+  return parts.length === 0 ? null : `Not imported: ${parts.join('; ')}.`;
+}

@@ -1,0 +1,78 @@
+import { MAX_DATE_PART, MAX_YEAR, MIN_YEAR } from '../../domain/limits';
+import { countCodePoints, toMatchKey } from '../../domain/text';
+import { parseInteger } from '../../domain/years';
+
+/** Excludes the ideographic space, which is part of the spelling of a Japanese name. */
+const WHITESPACE_PATTERN = /[ \t\n\u00A0]+/g;
+const LIST_SEPARATOR_PATTERN = /[,;|\n，；、]/;
+const PLACEHOLDER_PATTERN =
+  /^(none|no|nobody|no one|nil|null|nan|#?n\/a|unknown|unaffiliated|tbd|tbc|\[\]|[-–—?]*)$/i;
+const TRUE_PATTERN = /^(yes|y|true|1|alive|living|✓|✔)$/i;
+const FALSE_PATTERN = /^(no|n|false|0|dead|deceased)$/i;
+/** Excludes three zeros, because "1.000" is one thousand in many countries. */
+const ZERO_FRACTION_PATTERN = /\.00?$/;
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(WHITESPACE_PATTERN, ' ').trim();
+}
+
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCodePoints(text) > maxLength;
+}
+
+/** Returns at most `maxLength` code points of `text`, the last being an ellipsis if it is cut. */
+export function truncateText(text: string, maxLength: number): string {
+  if (!exceedsLength(text, maxLength)) {
+    return text;
+  }
+  const codePoints = [...text.slice(0, 2 * maxLength)];
+  return `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}
+
+/** Returns whether `text` is empty or a word for "no value", such as "None" or "n/a". */
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER_PATTERN.test(text);
+}
+
+/** Returns the values that one cell lists, without placeholders. */
+export function splitList(text: string): string[] {
+  return text
+    .split(LIST_SEPARATOR_PATTERN)
+    .map(collapseWhitespace)
+    .filter((value) => !isPlaceholder(value));
+}
+
+function parseIntegerInRange(text: string, minimum: number, maximum: number): number | null {
+  const value = parseInteger(text.replace(ZERO_FRACTION_PATTERN, ''));
+  return value !== null && value >= minimum && value <= maximum ? value : null;
+}
+
+function removeYearLabel(text: string, yearLabel: string): string {
+  const textKey = toMatchKey(text);
+  const labelKey = toMatchKey(yearLabel);
+  if (textKey.endsWith(labelKey)) {
+    return textKey.slice(0, textKey.length - labelKey.length);
+  }
+  return textKey.startsWith(`${labelKey} `) ? textKey.slice(labelKey.length) : text;
+}
+
+/** Reads an integer with or without `yearLabel`. Returns null for any other `text`. */
+export function parseYear(text: string, yearLabel: string): number | null {
+  return (
+    parseIntegerInRange(text, MIN_YEAR, MAX_YEAR) ??
+    parseIntegerInRange(removeYearLabel(text, yearLabel), MIN_YEAR, MAX_YEAR)
+  );
+}
+
+/** Reads the number of a month or a day. Returns null for any other `text`. */
+export function parseDatePart(text: string): number | null {
+  return parseIntegerInRange(text, 1, MAX_DATE_PART);
+}
+
+/** Returns null if `text` says neither that a character is alive nor that they are dead. */
+export function parseAlive(text: string): boolean | null {
+  if (TRUE_PATTERN.test(text)) {
+    return true;
+  }
+  return FALSE_PATTERN.test(text) ? false : null;
+}
