@@ -35,7 +35,7 @@ export function FindingActions({ finding, status }: FindingProps): ReactElement 
     );
     if (result.isSaved) {
       showToast({
-        message: 'Marked as intended',
+        message: `Marked as intended for ${finding.subject.name}`,
         action: { label: 'Undo', onPress: markToReview },
       });
     }

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import { useRef, useState, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import { describeMarker } from '../../domain/timeline/describeMarker';
 import type { TimelineRow } from '../../domain/timeline/timelineRows';
@@ -9,6 +10,7 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useWorld } from '../../shared/state/useWorld';
+import { useTheme } from '../../shared/theme/useTheme';
 import type { JumpTarget } from '../utils/jumpTargets';
 import { EMPTY_FILTER, listFilteredRows, type TimelineFilter } from '../utils/timelineFilter';
 import { JumpField } from './JumpField';
@@ -17,6 +19,7 @@ import { TimelineList } from './TimelineList';
 
 /** The history of the whole world, with its jump field and filters. */
 export function WorldTimeline(): ReactElement {
+  const { tw } = useTheme();
   const world = useWorld();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -47,6 +50,9 @@ export function WorldTimeline(): ReactElement {
           rows={rows}
           describeMarker={describeMarker}
           highlightedYear={jumpTarget?.year}
+          header={
+            <Text style={tw`type-caption px-1 pb-1.5`}>Tap a year to see who was alive then.</Text>
+          }
         />
       ) : (
         <ScreenScrollView>

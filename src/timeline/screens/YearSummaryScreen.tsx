@@ -53,12 +53,6 @@ export function YearSummaryScreen({ route }: StackScreenProps<'YearSummary'>): R
         }
       />
       <ScreenFooter>
-        <Button
-          label="See on chart"
-          icon={Waypoints}
-          variant="primary"
-          onPress={() => showYearInTab('Chart')}
-        />
         {world.maps.length > 0 && (
           <Button
             label="Maps"
@@ -67,6 +61,12 @@ export function YearSummaryScreen({ route }: StackScreenProps<'YearSummary'>): R
             onPress={() => showYearInTab('Maps')}
           />
         )}
+        <Button
+          label="See on chart"
+          icon={Waypoints}
+          variant="primary"
+          onPress={() => showYearInTab('Chart')}
+        />
       </ScreenFooter>
     </Screen>
   );
