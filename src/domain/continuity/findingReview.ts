@@ -5,6 +5,7 @@ import type { IntendedFinding } from '../schemas/historySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { compareText } from '../text';
 import { findContinuityIssues, type ContinuityFinding } from './findContinuityIssues';
+import { haveSameYears } from './haveSameYears';
 
 export type FindingStatus = 'toReview' | 'intended';
 
@@ -42,8 +43,17 @@ export const groupFindingsByStatus = memoizeByReference(
   },
 );
 
+let lastCount: { world: World; count: number } | null = null;
+
+/** Most saves change only text, and then the previous count is reused without running a rule. */
 export function countFindingsToReview(world: World): number {
-  return groupFindingsByStatus(world).toReview.length;
+  const count =
+    lastCount?.world.intendedFindings === world.intendedFindings &&
+    haveSameYears(lastCount.world, world)
+      ? lastCount.count
+      : groupFindingsByStatus(world).toReview.length;
+  lastCount = { world, count };
+  return count;
 }
 
 /** Returns a copy of `findings` in chronological order. */

@@ -1,7 +1,7 @@
 import { getCategoryLabel } from '../entryTypes';
-import { formatEntryYears, getAgeInYear } from '../entryYears';
+import { formatAge, formatEntryYears, getAgeInYear } from '../entryYears';
 import type { WorldEvent } from '../schemas/entrySchemas';
-import { formatCount, formatNumber, joinDetails } from '../text';
+import { formatCount, joinDetails } from '../text';
 import { getMarkerDate, type TimelineMarker } from './markers';
 
 /** The line below the name of a marker, for example "Born" and "120 – 180". */
@@ -9,10 +9,6 @@ export interface MarkerText {
   label: string;
   /** Can be empty. */
   detail: string;
-}
-
-export function formatAge(age: number | null): string {
-  return age === null ? '' : `aged ${formatNumber(age)}`;
 }
 
 function formatMarkerDate(marker: TimelineMarker): string {

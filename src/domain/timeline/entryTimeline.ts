@@ -1,4 +1,4 @@
-import { getAgeInYear } from '../entryYears';
+import { formatAge, getAgeInYear } from '../entryYears';
 import { MIN_YEAR } from '../limits';
 import {
   listIncomingLinks,
@@ -11,7 +11,7 @@ import type { Character, Organisation } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { joinDetails } from '../text';
 import { getConnectionPeriod } from '../years';
-import { describeMarker, formatAge, type MarkerText } from './describeMarker';
+import { describeMarker, type MarkerText } from './describeMarker';
 import { compareByYear, compareMarkers } from './markerOrder';
 import { createMarkers, listEntryMarkers, type TimelineMarker } from './markers';
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { MAX_DATE_PART, MAX_YEAR } from '../limits';
 import { memoizeByReference } from '../memoize';
 import { compareByName } from '../nameOrder';
@@ -40,9 +41,14 @@ export function compareMarkers(first: TimelineMarker, second: TimelineMarker): n
   );
 }
 
-const listSortedMarkers = memoizeByReference((entries: readonly TimelineEntry[]) =>
-  entries.flatMap(listEntryMarkers).sort(compareMarkers),
-);
+/** Sorting each year separately needs far fewer comparisons than one sort of all markers. */
+const listSortedMarkers = memoizeByReference((entries: readonly TimelineEntry[]) => {
+  const markers = entries.flatMap(listEntryMarkers);
+  const markersByYear = groupBy(markers, (marker) => marker.year ?? UNKNOWN_YEAR);
+  return [...markersByYear.keys()]
+    .sort((firstYear, secondYear) => firstYear - secondYear)
+    .flatMap((year) => markersByYear.get(year)?.sort(compareMarkers) ?? []);
+});
 
 /** Returns every marker of `world` by year, type, month, day and name, with the undated last. */
 export function listTimelineMarkers(world: World): readonly TimelineMarker[] {

@@ -1,8 +1,8 @@
 import { getCategoryLabel } from '../../domain/entryTypes';
-import { formatEntryYears, getAgeInYear } from '../../domain/entryYears';
+import { formatAge, formatEntryYears, getAgeInYear } from '../../domain/entryYears';
 import type { Character } from '../../domain/schemas/entrySchemas';
 import { formatCount, formatNumber, joinDetails } from '../../domain/text';
-import { formatAge, type MarkerText } from '../../domain/timeline/describeMarker';
+import type { MarkerText } from '../../domain/timeline/describeMarker';
 import type { TimelineEntry, TimelineType } from '../../domain/timeline/markers';
 import type { Member, YearSummary } from '../../domain/timeline/yearSummary';
 
