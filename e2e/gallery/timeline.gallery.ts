@@ -38,6 +38,26 @@ test('timeline', async ({ app, page, captureScreen }) => {
   await captureScreen('year-summary-scrolled');
 });
 
+test('a life in order', async ({ app, page, captureScreen }) => {
+  const { world, files } = loadSampleWorld();
+  await app.launchInWorld(world, { files });
+  await page.getByRole('button', { name: /^Characters:/ }).click();
+  await page.getByRole('button', { name: /^Corin Hale/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Show on timeline' }).click();
+  await expect(page.getByRole('button', { name: /Born/ })).toBeVisible();
+  await captureScreen('entry-timeline');
+});
+
+test('a life with no years', async ({ app, page, captureScreen }) => {
+  await app.launchInWorld(buildWorld({ characters: [buildCharacter()] }));
+  await page.getByRole('button', { name: /^Maren Voss/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Show on timeline' }).click();
+  await expect(page.getByText('No years yet')).toBeVisible();
+  await captureScreen('entry-timeline-empty');
+});
+
 test('timeline at its limits', async ({ app, page, captureScreen }) => {
   const world = buildWorld({
     yearLabel: 'After the Long Night',
