@@ -14,8 +14,8 @@ import { DATA_MEMBER_NAME, MAX_DATA_SIZE, toArchiveImagePath } from './backupFor
 import { readImageSize } from './readImageSize';
 import { countExportedRecords, serializeBackupData } from './serializeBackupData';
 
-/** For progress: storing one image takes about as long as deflating this many records. */
-const RECORDS_PER_IMAGE = 100;
+/** For progress: a typical image has about as many bytes as this many records. */
+const RECORDS_PER_IMAGE = 500;
 
 export interface ExportedBackup {
   file: TransferFile;
@@ -69,7 +69,7 @@ export async function exportBackup(
 
   async function addMembers(zip: ZipWriter): Promise<void> {
     const textParts = serializeBackupData(world, () => (completedWork += 1));
-    const dataSize = await zip.addCompressedText(DATA_MEMBER_NAME, textParts);
+    const dataSize = await zip.addTextParts(DATA_MEMBER_NAME, textParts);
     assertWithinLimit('dataSize', dataSize, MAX_DATA_SIZE);
     for (const imagePath of imagePaths) {
       await zip.addFile(toArchiveImagePath(imagePath), documentFiles, imagePath);

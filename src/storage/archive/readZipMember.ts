@@ -7,8 +7,8 @@ import { DamagedArchiveError, readRange, UnsupportedArchiveError } from './zipRe
 const STORED_METHOD = 0;
 const DEFLATED_METHOD = 8;
 const STORED_CHUNK_SIZE = 256 * 1024;
-/** Deflate expands at most 1,032-fold, so one chunk inflates to at most 17 MB. */
-const DEFLATED_CHUNK_SIZE = 16 * 1024;
+/** Deflate expands at most 1,032-fold, so one chunk inflates to at most 9 MB. */
+const DEFLATED_CHUNK_SIZE = 8 * 1024;
 /** A deflate block gives output within 64 KiB. fflate buffers trailing data in quadratic time. */
 const MAX_INPUT_WITHOUT_OUTPUT = 1024 * 1024;
 

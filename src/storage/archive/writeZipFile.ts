@@ -1,25 +1,23 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate/browser';
+import { strToU8, Zip, ZipPassThrough } from 'fflate/browser';
 
 import type { FileStore, WriteHandle } from '../../services/fileStore';
 import { withHandle } from './withHandle';
 import { assertWithinLimit, MAX_ARCHIVE_SIZE, MAX_MEMBER_COUNT } from './zipLimits';
 
-/** On Hermes, one chunk of either kind takes about 20 ms. */
+/** On Hermes, the checksum of one chunk takes up to about 20 ms. */
 const FILE_CHUNK_SIZE = 256 * 1024;
-const TEXT_CHUNK_LENGTH = 16 * 1024;
+const TEXT_CHUNK_LENGTH = 64 * 1024;
 /** Fixed, because fflate throws if the clock of the device is outside 1980 to 2099. */
 const MODIFICATION_TIME = new Date(2020, 0, 1);
 
-/** Await each call before the next. */
+/**
+ * Await each call before the next. Members are stored uncompressed: images do not shrink, and on
+ * Hermes, deflating text takes about five times as long as storing it.
+ */
 export interface ZipWriter {
-  /** Adds `text` uncompressed. */
   addText(name: string, text: string): Promise<void>;
-  /**
-   * Adds the concatenation of `textParts` deflated, and returns its original size in bytes. fflate
-   * retains about 200 KB per deflated member, so this suits a few large members only.
-   */
-  addCompressedText(name: string, textParts: Iterable<string>): Promise<number>;
-  /** Streams the file at `path` into the archive uncompressed. */
+  /** Adds the concatenation of `textParts`, and returns its size in bytes. */
+  addTextParts(name: string, textParts: Iterable<string>): Promise<number>;
   addFile(name: string, files: FileStore, path: string): Promise<void>;
 }
 
@@ -46,9 +44,10 @@ function createZipWriter(
     await onChunk();
   }
 
-  function startMember<Member extends ZipPassThrough | ZipDeflate>(member: Member): Member {
+  function startMember(name: string): ZipPassThrough {
     memberCount += 1;
     assertWithinLimit('memberCount', memberCount, MAX_MEMBER_COUNT);
+    const member = new ZipPassThrough(name);
     member.mtime = MODIFICATION_TIME;
     zip.add(member);
     return member;
@@ -56,11 +55,11 @@ function createZipWriter(
 
   return {
     async addText(name, text) {
-      startMember(new ZipPassThrough(name)).push(strToU8(text), true);
+      startMember(name).push(strToU8(text), true);
       await flushOutput();
     },
-    async addCompressedText(name, textParts) {
-      const member = startMember(new ZipDeflate(name, { level: 1 }));
+    async addTextParts(name, textParts) {
+      const member = startMember(name);
       let pendingText = '';
       for (const textPart of textParts) {
         pendingText += textPart;
@@ -76,7 +75,7 @@ function createZipWriter(
     },
     addFile: (name, files, path) =>
       withHandle(files.openForReading(path), async (input) => {
-        const member = startMember(new ZipPassThrough(name));
+        const member = startMember(name);
         for (let offset = 0; offset < input.size; offset += FILE_CHUNK_SIZE) {
           member.push(await input.read(offset, FILE_CHUNK_SIZE));
           await flushOutput();

@@ -56,10 +56,10 @@ describe('a written archive', () => {
     expect(await readArchive(archive)).toEqual({ file: text });
   });
 
-  it('keeps compressed text of several chunks', async () => {
+  it('keeps text of several chunks', async () => {
     const textParts = Array.from({ length: 40_000 }, (_, index) => `𠮷田 ${index ** 2}\n`);
 
-    const archive = await writeArchive((zip) => zip.addCompressedText('text', textParts));
+    const archive = await writeArchive((zip) => zip.addTextParts('text', textParts));
 
     expect(await readArchive(archive)).toEqual({ text: textParts.join('') });
   });
@@ -72,6 +72,12 @@ describe('a written archive', () => {
 });
 
 describe('the archive reader', () => {
+  it('inflates a member of several chunks', async () => {
+    const text = Array.from({ length: 40_000 }, (_, index) => index ** 2).join();
+
+    expect(await readArchive(zipSync({ text: strToU8(text) }))).toEqual({ text });
+  });
+
   it('reads Zip64 records', async () => {
     expect(await readArchive(ZIP64_ARCHIVE)).toEqual({ 'a.txt': 'text' });
   });
