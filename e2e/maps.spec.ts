@@ -67,7 +67,7 @@ test('a pin on a detail screen opens the map centred on it', async ({ app, page 
   await app.launchInWorld(PINNED_WORLD, { files: FILES });
   await page.getByRole('button', { name: EVENT.name }).tap();
 
-  await page.getByRole('button', { name: MAP.name }).tap();
+  await page.getByRole('button', { name: `Open map ${MAP.name}` }).tap();
 
   await expect(mapPage.card).toContainText(EVENT.name);
   const center = await getCenter(mapPage.viewport);

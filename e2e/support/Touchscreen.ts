@@ -50,6 +50,13 @@ export class Touchscreen {
   async longPress(target: TouchTarget): Promise<void> {
     await this.sendTouch('touchStart', [await getCenter(target)]);
     await this.waitInPage(LONG_PRESS_DURATION_MS);
+    // Chromium would otherwise click whatever the long press opened under the pointer.
+    await this.page.evaluate(() =>
+      addEventListener('touchend', (event) => event.preventDefault(), {
+        once: true,
+        capture: true,
+      }),
+    );
     await this.sendTouch('touchEnd', []);
   }
 

@@ -50,3 +50,8 @@ export function getDistance(first: Point, second: Point): number {
   'worklet';
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
+
+/** Moves each edge of `rect` outwards by `margin`, or inwards if `margin` is negative. */
+export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}

@@ -53,7 +53,7 @@ function CurrentCard({ scene, editing, isImageMissing, onPickImage }: MapPanelPr
       tipId="map"
       icon={Pointer}
       title="Touch and hold to add a pin"
-      message="Drag a pin to move it, or tap it to read its card."
+      message="Drag a pin to move it. Tap it to read it."
     />
   );
 }
@@ -63,12 +63,11 @@ export function MapPanel(props: MapPanelProps): ReactElement {
   const { tw } = useTheme();
   const { bottom } = usePageInsets();
   return (
-    <View
-      pointerEvents="box-none"
-      style={[tw`absolute top-44 w-full max-w-130 justify-end gap-2 self-center px-3`, { bottom }]}
-    >
-      <CurrentCard {...props} />
-      {!props.editing.placement && <YearControl />}
+    <View pointerEvents="box-none" style={[tw`absolute inset-x-3 top-44 items-center`, { bottom }]}>
+      <View pointerEvents="box-none" style={tw`w-full max-w-125 flex-1 justify-end gap-2`}>
+        <CurrentCard {...props} />
+        {!props.editing.placement && <YearControl />}
+      </View>
     </View>
   );
 }

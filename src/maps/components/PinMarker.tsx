@@ -52,6 +52,7 @@ export function PinMarker({
         aria-label={`${entry.name} pin${clusterSuffix}${YEAR_STATE_SUFFIXES[yearState]}`}
         aria-expanded={isSelected}
         accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityTap={() => onActivate(pinId)}
         onAccessibilityAction={() => onActivate(pinId)}
       >
         <PinShape entry={entry} isSelected={isSelected} isDimmed={isDimmed} />

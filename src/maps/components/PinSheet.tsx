@@ -32,10 +32,11 @@ interface PinSheetProps {
   onSave?: () => void;
   /** Given only for a stored pin. Called after the form is saved. */
   onMove?: () => void;
+  onRemove?: () => void;
 }
 
 /** Edits the entry and the note of a new or stored pin. */
-export function PinSheet({ pin, onSave, onMove }: PinSheetProps): ReactElement {
+export function PinSheet({ pin, onSave, onMove, onRemove }: PinSheetProps): ReactElement {
   const isNew = onMove === undefined;
   const world = useWorld();
   const updateWorld = useWorldUpdate();
@@ -71,6 +72,7 @@ export function PinSheet({ pin, onSave, onMove }: PinSheetProps): ReactElement {
     });
     if (result.isSaved) {
       close();
+      onRemove?.();
     }
   });
 

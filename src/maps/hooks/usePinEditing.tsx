@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { PINNABLE_ENTRY_TYPES, type Pin } from '../../domain/schemas/mapSchemas';
 import { EntryPickerSheet } from '../../shared/entries/EntryPickerSheet';
+import { dismissToasts } from '../../shared/overlay/showToast';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useServices } from '../../shared/state/appContext';
 import { useUndoableUpdate } from '../../shared/state/useUndoableUpdate';
@@ -34,6 +35,15 @@ export function usePinEditing(mapId: string, initialPinId: string | null): PinEd
   const [selectedPinId, selectPin] = useState(initialPinId);
   const [placement, setPlacement] = useState<Placement | null>(null);
 
+  const hasCard = selectedPinId !== null || placement !== null;
+
+  useEffect(() => {
+    // A card and an Undo toast occupy the same area, so the later one replaces the other.
+    if (hasCard) {
+      dismissToasts();
+    }
+  }, [hasCard]);
+
   function finishPlacement(pinIdToSelect: string | null): void {
     setPlacement(null);
     selectPin(pinIdToSelect);
@@ -41,6 +51,7 @@ export function usePinEditing(mapId: string, initialPinId: string | null): PinEd
 
   function startNewPin(position: PinPosition): void {
     const id = createId();
+    dismissToasts();
     showOverlay(
       <EntryPickerSheet
         title="What goes here?"
@@ -59,7 +70,13 @@ export function usePinEditing(mapId: string, initialPinId: string | null): PinEd
 
   function editPin(pin: Pin): void {
     const position = { x: pin.x, y: pin.y };
-    showOverlay(<PinSheet pin={pin} onMove={() => setPlacement({ pin, position })} />);
+    showOverlay(
+      <PinSheet
+        pin={pin}
+        onMove={() => setPlacement({ pin, position })}
+        onRemove={() => selectPin(null)}
+      />,
+    );
   }
 
   async function savePosition(pin: Pin, position: PinPosition): Promise<void> {
@@ -69,7 +86,6 @@ export function usePinEditing(mapId: string, initialPinId: string | null): PinEd
       revert: (world) => movePin(world, pin.id, pin),
     });
     if (result.isSaved) {
-      // The toast would cover the card of a selected pin.
       finishPlacement(null);
     }
   }

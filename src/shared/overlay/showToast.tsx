@@ -22,3 +22,7 @@ export function showToast({ message, tone = 'success', action }: ToastContent): 
     },
   );
 }
+
+export function dismissToasts(): void {
+  toast.dismiss();
+}
