@@ -1,8 +1,6 @@
 import { createImagePath } from '../domain/imagePaths';
 import type { Services } from '../services/services';
 
-export { createImagePath };
-
 export interface StoredImage {
   imagePath: string;
   width: number;

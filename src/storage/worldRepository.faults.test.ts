@@ -1,9 +1,8 @@
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { FAULT_KINDS, runWithEachFault } from '../../dev/fakes/faultInjection';
-import { TEST_TIME, TEST_WORLD_ID } from '../../dev/testing/builders';
+import { buildCharacter, TEST_TIME, TEST_WORLD_ID } from '../../dev/testing/builders';
 import { CONNECTED_RECORDS, CONNECTED_WORLD } from '../../dev/testing/connectedWorld';
 import {
-  buildSegmentedWorld,
   createCharacterEdit,
   listSegmentKeys,
   loadAfterRestart,
@@ -19,7 +18,9 @@ import type { Services } from '../services/services';
 import { createWorldRepository } from './worldRepository';
 
 const { hero, rival } = CONNECTED_RECORDS;
-const characters = [hero, rival, ...buildSegmentedWorld(8).characters];
+// These notes overflow the root. They are ASCII because each test encodes them hundreds of times.
+const notes = 'x'.repeat(20_000);
+const characters = [hero, rival, ...Array.from({ length: 7 }, () => buildCharacter({ notes }))];
 const WORLD = moveToTrash({ ...CONNECTED_WORLD, characters }, [rival.id], TEST_TIME);
 const SNAPSHOT_ID = `1-${TEST_TIME}`;
 const renameHero = createCharacterEdit(hero.id, { name: 'Ilya Senn' });

@@ -12,12 +12,16 @@ import {
 import { createEntry, ENTRY_TYPES } from '../domain/entryTypes';
 import { RuleViolationError } from '../domain/errors';
 import { assertWorldIntegrity } from '../domain/integrity/assertWorldIntegrity';
+import { putMention } from '../domain/mentions/mentionMutations';
+import { addNamedEntry } from '../domain/mutations/addNamedEntry';
+import { duplicateEntry } from '../domain/mutations/duplicateEntry';
 import { putEntries } from '../domain/mutations/entryMutations';
 import type { MutationContext } from '../domain/mutations/mutation';
 import { putRecords, removeRecords } from '../domain/mutations/recordMutations';
 import { updateWorldDetails } from '../domain/mutations/worldMutations';
 import { listEntries } from '../domain/queries/entryQueries';
 import type { World } from '../domain/schemas/worldSchemas';
+import { removeTag, renameTag } from '../domain/tags/tagMutations';
 import { moveToTrash } from '../domain/trash/moveToTrash';
 import { purgeExpiredTrash, purgeFromTrash } from '../domain/trash/purgeFromTrash';
 import { restoreFromTrash } from '../domain/trash/restoreFromTrash';
@@ -28,7 +32,8 @@ interface StepContext extends MutationContext {
   pick: <Value>(values: readonly Value[]) => Value;
 }
 
-const NOTES = ['', 'A short note', '灯'.repeat(20_000), '"\n'.repeat(10_000)];
+const NOTES = ['', 'Met [[Sabe]]', '灯'.repeat(20_000), '"\n'.repeat(10_000)];
+const TAGS = ['north', 'North', 'royal'];
 const LEAF_COLLECTIONS = ['memberships', 'links', 'relationships', 'pins', 'eras'] as const;
 const PARAMETERS = { seed: 20270115, numRuns: 40 };
 const INITIAL_WORLD = putEntries(CONNECTED_WORLD, buildSegmentedWorld(8).characters);
@@ -38,6 +43,19 @@ const MUTATIONS: Record<string, (world: World, context: StepContext) => World> =
     const identity = { id: createId(), worldId: world.id, name: '𠮷田', updatedAt: now };
     return putEntries(world, [{ ...createEntry(pick(ENTRY_TYPES), identity), notes: pick(NOTES) }]);
   },
+  addNamedEntry: (world, { pick, createId, now }) =>
+    addNamedEntry(world, { id: createId(), type: pick(ENTRY_TYPES), name: 'Sabe' }, now),
+  duplicateEntry: (world, context) =>
+    duplicateEntry(world, context.pick(listEntries(world)), context.createId(), context),
+  addMention: (world, { pick }) =>
+    putMention(world, pick(listEntries(world)), {
+      label: 'Sabe',
+      entryId: pick(listEntries(world)).id,
+    }),
+  addTag: (world, { pick }) =>
+    putEntries(world, [{ ...pick(listEntries(world)), tags: [pick(TAGS)] }]),
+  renameTag: (world, { pick }) => renameTag(world, pick(TAGS), pick(TAGS)),
+  removeTag: (world, { pick }) => removeTag(world, pick(TAGS)),
   editNotes: (world, { pick }) =>
     putEntries(world, [{ ...pick(listEntries(world)), notes: pick(NOTES) }]),
   setLocation: (world, { pick }) =>

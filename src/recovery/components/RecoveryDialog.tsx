@@ -46,7 +46,7 @@ export function RecoveryDialog({ summary }: { summary: WorldSummary }): ReactEle
     return (
       <ErrorDialog
         title={TITLE}
-        message={`There’s no restore point for “${summary.name}”. Nothing has been removed. If you have a backup file, import it from the world list.`}
+        message={`There’s no restore point for “${summary.name}”. Nothing has been removed. If you have a backup file, tap Import.`}
       />
     );
   }

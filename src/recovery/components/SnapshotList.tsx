@@ -47,7 +47,7 @@ export function SnapshotList({ snapshots }: { snapshots: SnapshotSummary[] }): R
       </ColumnGrid>
       <Banner
         icon={Smartphone}
-        message="Restore points stay on this device. Export a backup in case you lose it."
+        message="These stay on this device. Export a backup to keep a copy elsewhere."
         onPress={() => navigation.push('Backup')}
       />
     </>

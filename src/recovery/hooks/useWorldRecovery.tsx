@@ -10,7 +10,7 @@ export function useWorldRecovery(): (summary: WorldSummary, failure: LoadFailure
     showOverlay(
       failure === 'newerVersion' ? (
         <ErrorDialog
-          title="Update Realmfolio to open this world"
+          title="Update Realmfolio first"
           message={`“${summary.name}” was saved by a newer version of the app. It’s safe, and nothing in it has been changed.`}
         />
       ) : (

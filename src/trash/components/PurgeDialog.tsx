@@ -14,7 +14,7 @@ export function PurgeDialog({ title, subjectIds }: PurgeDialogProps): ReactEleme
   return (
     <ConfirmDialog
       title={title}
-      message="Any connections are deleted too. This can’t be undone."
+      message="Notes, pictures and connections are deleted too. This can’t be undone."
       confirmLabel="Delete forever"
       isDestructive
       onConfirm={() => updateWorld((world) => purgeFromTrash(world, subjectIds))}
