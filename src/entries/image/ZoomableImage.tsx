@@ -14,7 +14,6 @@ import { ViewportImage } from '../../shared/viewport/ViewportImage';
 import { ZoomButtons } from '../../shared/viewport/ZoomButtons';
 
 const MAX_SCALE = 3;
-const BUTTON_CLEARANCE = 56;
 
 interface ZoomableImageProps {
   imagePath: string;
@@ -29,7 +28,6 @@ export function ZoomableImage({ imagePath, imageSize, label }: ZoomableImageProp
   const viewport = useViewport({
     contentBounds,
     maxScale: MAX_SCALE,
-    padding: { bottom: bottom + BUTTON_CLEARANCE },
     stopsAtEdges: true,
   });
   return (

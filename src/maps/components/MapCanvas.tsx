@@ -107,7 +107,7 @@ export function MapCanvas({ mapName, imagePath, scene, editing }: MapCanvasProps
           imagePath={imagePath}
           label={`Map of ${mapName}`}
           size={contentBounds}
-          fallback={<MapPlaceholder iconSize={160} />}
+          fallback={<MapPlaceholder iconSize={96} />}
         />
         <MarkerLayer
           scene={scene}

@@ -1,7 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import { findMap } from '../../domain/queries/mapQueries';
@@ -20,6 +20,9 @@ import type { PinnedEntry } from '../utils/pinnedEntries';
 import { PinnedEntryCaption } from './PinnedEntryCaption';
 import { PinPager } from './PinPager';
 
+/** A longer note scrolls, so that the card leaves the map visible. */
+const MAX_BODY_HEIGHT = 176;
+
 interface PinCardProps {
   pinnedEntry: PinnedEntry;
   /** The cluster that contains `pinnedEntry`. */
@@ -31,6 +34,7 @@ interface PinCardProps {
 export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps): ReactElement {
   const { pin, entry } = pinnedEntry;
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const world = useWorld();
   const navigation = useAppNavigation();
   const ownMapId = entry.type === 'location' && entry.mapId !== pin.mapId ? entry.mapId : null;
@@ -39,7 +43,12 @@ export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps
 
   return (
     <Card role="group" aria-label="Selected pin" style={tw`floating shrink`}>
-      <ScrollView key={pin.id} alwaysBounceVertical={false} contentContainerStyle={tw`gap-2.5`}>
+      <ScrollView
+        key={pin.id}
+        alwaysBounceVertical={false}
+        style={{ maxHeight: MAX_BODY_HEIGHT * fontScale }}
+        contentContainerStyle={tw`gap-2.5`}
+      >
         <View style={tw`flex-row items-center gap-2.5`}>
           <EntryThumbnail entry={entry} size={50} />
           <View style={tw`flex-1`}>

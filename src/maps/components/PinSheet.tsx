@@ -3,6 +3,7 @@ import Move from 'lucide-react-native/icons/move';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import { Text } from 'react-native';
 
 import { MAX_PIN_NOTE_LENGTH } from '../../domain/limits';
 import { getEntry } from '../../domain/queries/entryQueries';
@@ -22,6 +23,7 @@ import { useCurrentOverlay, useOverlay } from '../../shared/overlay/useOverlay';
 import { useUndoableUpdate } from '../../shared/state/useUndoableUpdate';
 import { useWorld } from '../../shared/state/useWorld';
 import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
+import { useTheme } from '../../shared/theme/useTheme';
 import { putPin, removePin } from '../utils/mapMutations';
 import { PinnedEntryCaption } from './PinnedEntryCaption';
 
@@ -38,6 +40,7 @@ interface PinSheetProps {
 /** Edits the entry and the note of a new or stored pin. */
 export function PinSheet({ pin, onSave, onMove, onRemove }: PinSheetProps): ReactElement {
   const isNew = onMove === undefined;
+  const { tw } = useTheme();
   const world = useWorld();
   const updateWorld = useWorldUpdate();
   const updateWithUndo = useUndoableUpdate();
@@ -108,6 +111,11 @@ export function PinSheet({ pin, onSave, onMove, onRemove }: PinSheetProps): Reac
           subtitle={<PinnedEntryCaption entry={entry} />}
           accessibleName={`${entry.name}. Change entry`}
           leading={<EntryThumbnail entry={entry} />}
+          trailing={
+            <Text maxFontSizeMultiplier={1.3} style={tw`type-label text-primary`}>
+              Change
+            </Text>
+          }
           onPress={showEntryPicker}
         />
       </CardList>

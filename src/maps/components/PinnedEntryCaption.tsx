@@ -12,8 +12,8 @@ export function PinnedEntryCaption({ entry }: { entry: PinnableEntry }): ReactEl
   const { tw } = useTheme();
   const yearsText = formatEntryYears(entry, useWorld().yearLabel);
   return (
-    <Text numberOfLines={2} style={tw`type-caption`}>
-      <Text style={tw`font-bold text-${entry.type}-text`}>{getCategoryLabel(entry)}</Text>
+    <Text style={tw`type-caption`}>
+      <Text style={tw.style(`font-bold text-${entry.type}-text`)}>{getCategoryLabel(entry)}</Text>
       {yearsText !== '' && ` · ${yearsText}`}
     </Text>
   );
