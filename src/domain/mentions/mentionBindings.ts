@@ -23,7 +23,7 @@ const indexByLabelKey = memoizeByReference((entries: readonly Entry[]) =>
 );
 
 /** Returns the one entry that `label` names, or undefined if there are none or several. */
-function findEntryByLabel(world: World, label: string): Entry | undefined {
+export function findEntryByLabel(world: World, label: string): Entry | undefined {
   const labelKey = toLabelKey(label);
   const matches = ENTRY_TYPES.flatMap(
     (type) => indexByLabelKey(listEntriesOfType(world, type)).get(labelKey) ?? [],

@@ -5,7 +5,7 @@ import type { Entry, Mention } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { bindMentions, listUnboundLabels, toLabelKey } from './mentionBindings';
 
-export const listUnboundLabelKeys = memoizeByReference((entry: Entry): string[] =>
+const listUnboundLabelKeys = memoizeByReference((entry: Entry): string[] =>
   listUnboundLabels(entry).map(toLabelKey),
 );
 

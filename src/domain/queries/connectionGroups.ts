@@ -5,7 +5,8 @@ import { MIN_YEAR } from '../limits';
 import { compareByName } from '../nameOrder';
 import type { Character, Entry, EntryType, WorldEvent } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
-import { formatNumber, joinDetails } from '../text';
+import { joinDetails } from '../text';
+import { formatAge } from '../timeline/describeMarker';
 import { compareMarkers } from '../timeline/markerOrder';
 import { formatPeriod, getConnectionPeriod } from '../years';
 import { listIncomingLinks, listMemberships, listOutgoingLinks } from './connectionQueries';
@@ -69,8 +70,7 @@ function getMembershipGroup(world: World, subject: Entry): ConnectionGroup {
 }
 
 function formatAgeAtEvent(character: Character, event: WorldEvent): string {
-  const age = getAgeInYear(character, getEventYear(event));
-  return age === null ? '' : `aged ${formatNumber(age)}`;
+  return formatAge(getAgeInYear(character, getEventYear(event)));
 }
 
 function describeLink(subject: Entry, other: Entry): string {

@@ -26,9 +26,7 @@ function RemovalRow({ removal }: { removal: Removal }): ReactElement {
       <Icon size={19} color={colors.secondaryText} />
       <View style={tw`flex-1`}>
         <Text style={tw`type-label`}>{removal.title}</Text>
-        <Text numberOfLines={3} style={tw`type-caption text-left`}>
-          {removal.names}
-        </Text>
+        <Text style={tw`type-caption text-left`}>{removal.names}</Text>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import type { Entry, EntryType } from '../../domain/schemas/entrySchemas';
 import type { World } from '../../domain/schemas/worldSchemas';
 import { formatCount, formatNumber } from '../../domain/text';
 
-const MAX_LISTED_NAME_COUNT = 4;
+const MAX_LISTED_NAME_COUNT = 5;
 
 /** The connections of one kind that are removed with an entry. */
 export interface Removal {

@@ -14,13 +14,16 @@ import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { usePreferences } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 
+/** The keyboard would cover a centred empty state. */
+const TOP_ALIGNED = { flexGrow: 0 };
+
 /** The content of the Search tab while its field is empty. */
 export function RecentlyOpened({ onOpen }: { onOpen: (entry: Entry) => void }): ReactElement {
   const world = useWorld();
   const entryIds = usePreferences((preferences) => preferences.recentEntryIdsByWorldId[world.id]);
   const entries = (entryIds ?? []).flatMap((entryId) => findEntry(world, entryId) ?? []);
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
+    <ScreenScrollView keyboardDismissMode="on-drag" contentContainerStyle={TOP_ALIGNED}>
       {entries.length === 0 ? (
         <EmptyState
           illustration={
@@ -31,7 +34,7 @@ export function RecentlyOpened({ onOpen }: { onOpen: (entry: Entry) => void }): 
             />
           }
           title="Find anything"
-          message="Type a name, a tag or a few words from your notes."
+          message="Type a name, a tag or any few words. Entries you open will be listed here."
         />
       ) : (
         <Section icon={Clock} title="Recently opened">

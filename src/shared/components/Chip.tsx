@@ -84,7 +84,7 @@ export function Chip(props: ChipProps): ReactElement {
         style={tw`surface min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet px-3 py-1 ${classes}`}
       >
         {Icon && <Icon size={16} color={detailColor} style={tw`shrink-0`} />}
-        <Text numberOfLines={3} style={[tw`type-label shrink`, { color: labelColor }]}>
+        <Text numberOfLines={3} style={[tw`type-label min-w-0 shrink`, { color: labelColor }]}>
           {label}
           {Boolean(detail) && (
             <Text style={[tw`font-regular`, { color: detailColor }]}>{`  ${detail}`}</Text>

@@ -3,13 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
-import { ENTRY_TYPES } from '../../../domain/entryTypes';
-import { findBinding } from '../../../domain/mentions/mentionBindings';
+import { ENTRY_TYPES, getCategoryLabel } from '../../../domain/entryTypes';
+import { findBinding, findEntryByLabel } from '../../../domain/mentions/mentionBindings';
 import { putMention } from '../../../domain/mentions/mentionMutations';
 import { addNamedEntry } from '../../../domain/mutations/addNamedEntry';
 import type { Entry, EntryType } from '../../../domain/schemas/entrySchemas';
 import { restoreFromTrash } from '../../../domain/trash/restoreFromTrash';
 import type { MenuItem } from '../../../shared/components/MenuList';
+import { ENTRY_ICONS } from '../../../shared/entries/entryIcons';
 import { EntryPickerSheet } from '../../../shared/entries/EntryPickerSheet';
 import { EntryTypeSheet } from '../../../shared/entries/EntryTypeSheet';
 import { MenuSheet } from '../../../shared/overlay/MenuSheet';
@@ -68,6 +69,16 @@ export function UnresolvedMentionSheet({
         ),
     },
   ];
+  const namedEntry = findEntryByLabel(currentWorld, label);
+  if (namedEntry) {
+    items.unshift({
+      label: `Link to ${namedEntry.name}`,
+      description: getCategoryLabel(namedEntry),
+      icon: ENTRY_ICONS[namedEntry.type],
+      tone: namedEntry.type,
+      onPress: () => linkTarget(namedEntry),
+    });
+  }
   const binding = findBinding(source.mentions, label);
   const deletedTarget = binding && findDeletedEntry(currentWorld, binding.entryId);
   if (deletedTarget) {
