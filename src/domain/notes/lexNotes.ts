@@ -8,7 +8,11 @@ const MAX_NESTING_DEPTH = 10;
 const URL_PATTERN = /https?:\/\/[^\s*[]*[^\s*_[]/;
 /** Text in which `*` and `_` are not emphasis. */
 const VERBATIM_PATTERN = new RegExp(`${MENTION_PATTERN.source}|${URL_PATTERN.source}`, 'gu');
-const TEXT_PATTERN = new RegExp(String.raw`^(?:${VERBATIM_PATTERN.source}|[^*_\\])+`, 'u');
+/** Text up to the next mark. Only `[` and `h` can start verbatim text, so other runs are skipped. */
+const TEXT_PATTERN = new RegExp(
+  String.raw`^(?:${VERBATIM_PATTERN.source}|[^*_\\][^*_\\[h]*)+`,
+  'u',
+);
 const SUPPORTED_ESCAPE_PATTERN = /^\\[*_#>+.-]/;
 
 class NestingDepthError extends Error {}

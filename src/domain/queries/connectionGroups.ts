@@ -1,12 +1,11 @@
 import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../entryTypes';
-import { formatEntryYears, getAgeInYear } from '../entryYears';
+import { formatAge, formatEntryYears, getAgeInYear } from '../entryYears';
 import { groupBy } from '../groupBy';
 import { MIN_YEAR } from '../limits';
 import { compareByName } from '../nameOrder';
 import type { Character, Entry, EntryType, WorldEvent } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { joinDetails } from '../text';
-import { formatAge } from '../timeline/describeMarker';
 import { compareMarkers } from '../timeline/markerOrder';
 import { formatPeriod, getConnectionPeriod } from '../years';
 import { listIncomingLinks, listMemberships, listOutgoingLinks } from './connectionQueries';

@@ -6,6 +6,9 @@ import type { World } from '../schemas/worldSchemas';
 import { findFirstMatchIndex, highlightWords } from './highlightWords';
 import { getSearchKey, splitQuery } from './searchKeys';
 
+/** Exceeds the length of an excerpt on each side, so markup that is cut in two is not displayed. */
+const PARSED_CONTEXT_LENGTH = 300;
+
 interface MatchDescription {
   name: TextSegment[];
   excerpt: TextSegment[];
@@ -34,13 +37,27 @@ function findFieldExcerpt(entry: Entry, words: readonly string[]): string | unde
   );
 }
 
+/** Parses only the text around the match, because parsing long notes for each row is slow. */
+function findNotesExcerpt(
+  world: World,
+  entry: Entry,
+  words: readonly string[],
+): string | undefined {
+  const index = findFirstMatchIndex(entry.notes, words);
+  const notes = entry.notes.slice(
+    Math.max(0, index - PARSED_CONTEXT_LENGTH),
+    index + PARSED_CONTEXT_LENGTH,
+  );
+  const displayedText = joinTextRuns(listNoteTextRuns(world, { ...entry, notes }));
+  // The match can be in markup, or in the label of a mention whose target was renamed.
+  return cutAtMatch(displayedText, words) ?? cutAtMatch(notes, words);
+}
+
 function findExcerpt(world: World, entry: Entry, words: readonly string[]): string | undefined {
   return (
     findFieldExcerpt(entry, words) ??
     cutAtMatch(entry.summary, words) ??
-    cutAtMatch(joinTextRuns(listNoteTextRuns(world, entry)), words) ??
-    // The match can be in markup, or in the label of a mention whose target was renamed.
-    cutAtMatch(entry.notes, words)
+    findNotesExcerpt(world, entry, words)
   );
 }
 
