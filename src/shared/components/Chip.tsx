@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  /** Lighter text after the label. */
+  /** Lighter text after the label. It wraps as a unit and keeps its own writing direction. */
   detail?: string;
   /** Replaces the chip's text as the accessible name. */
   accessibleName?: string;
@@ -76,7 +76,7 @@ export function Chip(props: ChipProps): ReactElement {
     <Touchable
       role={props.role ?? defaultRole}
       aria-checked={isSelected}
-      aria-label={accessibleName}
+      aria-label={accessibleName ?? (detail ? `${label} ${detail}` : undefined)}
       onPress={onPress}
       style={tw`min-w-11 max-w-full py-1`}
     >
@@ -84,12 +84,14 @@ export function Chip(props: ChipProps): ReactElement {
         style={tw`surface min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet px-3 py-1 ${classes}`}
       >
         {Icon && <Icon size={16} color={detailColor} style={tw`shrink-0`} />}
-        <Text numberOfLines={3} style={[tw`type-label min-w-0 shrink`, { color: labelColor }]}>
-          {label}
+        <View style={tw`shrink flex-row flex-wrap gap-x-1.5`}>
+          <Text numberOfLines={3} style={[tw`type-label max-w-full`, { color: labelColor }]}>
+            {label}
+          </Text>
           {Boolean(detail) && (
-            <Text style={[tw`font-regular`, { color: detailColor }]}>{`  ${detail}`}</Text>
+            <Text style={[tw`type-secondary max-w-full`, { color: detailColor }]}>{detail}</Text>
           )}
-        </Text>
+        </View>
         {TrailingIcon && <TrailingIcon size={16} color={detailColor} style={tw`shrink-0`} />}
       </View>
     </Touchable>

@@ -43,7 +43,7 @@ export function RelationshipRow({
       </Touchable>
       <Touchable
         aria-label={`${label}, ${colorName}. Change relationship with ${entry.name}`}
-        style={tw.style('min-h-11 flex-row items-center', !isStacked && 'max-w-2/5')}
+        style={tw.style('min-h-11 flex-row items-center', isStacked ? 'pl-14' : 'max-w-2/5')}
         onPress={() => showOverlay(<RelationshipSheet relationship={relationship} />)}
       >
         <RelationshipPill label={label} color={relationship.color} />
