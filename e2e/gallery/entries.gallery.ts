@@ -92,6 +92,17 @@ test('entry detail', async ({ app, page, captureScreen }) => {
   await page.getByRole('link', { name: 'The Reach' }).first().tap();
   await expect(page.getByRole('heading', { name: 'Places inside' })).toBeVisible();
   await captureScreen('entry-detail-location');
+
+  await tapButton(page, 'Highmere');
+  await page.getByRole('link', { name: 'The Reach' }).first().tap();
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Delete');
+  await captureScreen('entry-detail-delete-location');
+
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'This entry was deleted' })).toBeVisible();
+  await captureScreen('entry-detail-deleted');
 });
 
 test('entries at their limits', async ({ app, page, captureScreen }) => {
@@ -139,6 +150,14 @@ test('entries at their limits', async ({ app, page, captureScreen }) => {
 
   await tapButton(page, 'Create or link Old Nan');
   await captureScreen('entry-detail-unresolved-mention');
+
+  await tapButton(page, 'Link to an existing entry');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await captureScreen('entry-picker');
+
+  await page.getByRole('searchbox').fill('Nan');
+  await expect(page.getByText('Nothing to choose')).toBeVisible();
+  await captureScreen('entry-picker-no-matches');
 
   await tapButton(page, 'Cancel');
   await scrollToHeading(page, 'Relationships');
