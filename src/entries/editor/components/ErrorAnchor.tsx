@@ -1,21 +1,14 @@
-import { createContext, useEffect, useRef, type ReactElement } from 'react';
-import type { FieldPath } from 'react-hook-form';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { useRequiredContext } from '../../../shared/hooks/useRequiredContext';
-import type { FormValues } from '../form/formValues';
-
-type FieldNames = readonly FieldPath<FormValues>[];
-export type ErrorAnchors = Map<View, FieldNames>;
-
-export const ErrorAnchorContext = createContext<ErrorAnchors | null>(null);
+import { useFormScroll, type FieldNames } from './formScrollContext';
 
 /** A view that `FormScrollView` scrolls to when one of the fields in `names` has an error. */
 export function ErrorAnchor({
   names,
   ...viewProps
 }: ViewProps & { names: FieldNames }): ReactElement {
-  const anchors = useRequiredContext(ErrorAnchorContext, 'ErrorAnchorContext');
+  const { anchors } = useFormScroll();
   const viewRef = useRef<View>(null);
 
   useEffect(() => {

@@ -14,7 +14,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenScrollView } from '../../../shared/layout/ScreenScrollView';
 import { useTheme } from '../../../shared/theme/useTheme';
 import type { FormValues } from '../form/formValues';
-import { ErrorAnchorContext, type ErrorAnchors } from './ErrorAnchor';
+import { FormScrollContext, type FormScroll } from './formScrollContext';
 
 /** The space between the caret and the keyboard. It fits the mention bar or a row of suggestions. */
 const CARET_CLEARANCE = 96;
@@ -39,12 +39,25 @@ export function FormScrollView({ ref, isDisabled, children }: FormScrollViewProp
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const [anchors] = useState((): ErrorAnchors => new Map());
+  const shouldRevealInputRef = useRef(false);
+  const [formScroll] = useState((): FormScroll => ({
+    anchors: new Map(),
+    revealInputAfterLayout() {
+      shouldRevealInputRef.current = true;
+    },
+  }));
+
+  function handleContentSizeChange(): void {
+    if (shouldRevealInputRef.current) {
+      shouldRevealInputRef.current = false;
+      scrollViewRef.current?.assureFocusedInputVisible();
+    }
+  }
 
   useImperativeHandle(ref, () => ({
     async scrollToFirstError(errors) {
       const content = contentRef.current;
-      const invalidAnchors = [...anchors].filter(([, names]) =>
+      const invalidAnchors = [...formScroll.anchors].filter(([, names]) =>
         names.some((name) => get(errors, name)),
       );
       if (content && invalidAnchors.length > 0) {
@@ -59,13 +72,14 @@ export function FormScrollView({ ref, isDisabled, children }: FormScrollViewProp
       ref={scrollViewRef}
       bottomOffset={CARET_CLEARANCE}
       keyboardDismissMode="interactive"
+      onContentSizeChange={handleContentSizeChange}
     >
       <View
         ref={contentRef}
         collapsable={false}
         style={[tw`gap-2.5`, { pointerEvents: isDisabled ? 'none' : 'auto' }]}
       >
-        <ErrorAnchorContext value={anchors}>{children}</ErrorAnchorContext>
+        <FormScrollContext value={formScroll}>{children}</FormScrollContext>
       </View>
     </ScreenScrollView>
   );

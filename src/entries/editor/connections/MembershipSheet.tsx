@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { MAX_ROLE_LENGTH } from '../../../domain/limits';
@@ -11,9 +11,9 @@ import { FieldMessage } from '../../../shared/forms/FieldMessage';
 import { FormPeriodInputs } from '../../../shared/forms/FormPeriodInputs';
 import { FormTextField } from '../../../shared/forms/FormTextField';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { DiscardDialog } from '../../../shared/overlay/DiscardDialog';
 import { Sheet } from '../../../shared/overlay/Sheet';
 import { showToast } from '../../../shared/overlay/showToast';
-import { useGuardedClose } from '../../../shared/overlay/useGuardedClose';
 import { useCurrentOverlay, useOverlay } from '../../../shared/overlay/useOverlay';
 import { useServices } from '../../../shared/state/appContext';
 import { AS_EDIT, membershipFormSchema, type EntryForm } from '../form/formSchema';
@@ -29,12 +29,20 @@ export interface MembershipProps extends ResolvedConnection {
   form: EntryForm;
 }
 
-/** Edits the role and years of one membership, and writes them to `form`. */
+function writeConnection(form: EntryForm, connection: Connection): void {
+  form.setValue(
+    'connections',
+    putConnections(form.getValues('connections'), [connection]),
+    AS_EDIT,
+  );
+}
+
+/** Edits one membership. Valid input goes to `form` at once, so that its draft includes it. */
 export function MembershipSheet({ form, connection, target }: MembershipProps): ReactElement {
   const { createId } = useServices();
   const showOverlay = useOverlay();
   const { close } = useCurrentOverlay();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(membershipFormSchema),
     defaultValues: {
       role: connection.role,
@@ -43,15 +51,41 @@ export function MembershipSheet({ form, connection, target }: MembershipProps): 
     },
   });
   const { isDirty } = useFormState({ control });
-  const dismiss = useGuardedClose(isDirty);
+  const [previousChanges] = useState(() => form.getValues('connections'));
   const warning = findMembershipWarning(
     parsePeriod(useWatch({ control, name: ['startYear', 'endYear'] })),
     getOrganisationPeriod(target, parsePeriod(form.getValues(['startYear', 'endYear']))),
   );
 
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const result = membershipFormSchema.safeParse(values);
+          if (result.success) {
+            writeConnection(form, { ...connection, ...result.data });
+          }
+        },
+      }),
+    [subscribe, form, connection],
+  );
+
+  function discardDetails(): void {
+    form.setValue('connections', previousChanges, AS_EDIT);
+    close();
+  }
+
+  function dismiss(): void {
+    if (isDirty) {
+      showOverlay(<DiscardDialog onDiscard={discardDetails} />);
+    } else {
+      discardDetails();
+    }
+  }
+
   function applyDetails(details: Omit<Connection, 'id' | 'targetId'>): void {
-    const changes = putConnections(form.getValues('connections'), [{ ...connection, ...details }]);
-    form.setValue('connections', changes, AS_EDIT);
+    writeConnection(form, { ...connection, ...details });
     close();
     if (warning !== null) {
       showToast({ tone: 'warning', message: `${warning}. You can still save.` });

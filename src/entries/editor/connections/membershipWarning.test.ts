@@ -15,7 +15,7 @@ describe('findMembershipWarning', () => {
     [301, { startYear: null, endYear: 301 }],
   ])('names the year %d', (year, membership) => {
     expect(findMembershipWarning(membership, ORGANISATION_PERIOD)).toBe(
-      `${year} is outside the organisation’s active period (100 – 300)`,
+      `${year} is outside the organisation’s years (100 – 300)`,
     );
   });
 });

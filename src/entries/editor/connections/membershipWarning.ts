@@ -26,5 +26,5 @@ export function findMembershipWarning(
   if (year === null) {
     return null;
   }
-  return `${formatYear(year)} is outside the organisation’s active period (${formatPeriod(organisationPeriod)})`;
+  return `${formatYear(year)} is outside the organisation’s years (${formatPeriod(organisationPeriod)})`;
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useWorld } from '../../../shared/state/useWorld';
@@ -7,6 +8,7 @@ import { listConnections, type ResolvedConnection } from './connectionChanges';
 /** Returns the connections of the edited entry, including its unsaved changes. */
 export function useConnections({ form, subject }: SectionProps): ResolvedConnection[] {
   const world = useWorld();
-  const changes = useWatch({ control: form.control, name: 'connections' });
+  // Each keystroke in the membership sheet is a change, and must not wait for a long list.
+  const changes = useDeferredValue(useWatch({ control: form.control, name: 'connections' }));
   return listConnections(world, subject, changes);
 }

@@ -13,8 +13,8 @@ import { DragHandle } from '../../components/DragHandle';
 import { ErrorAnchor } from '../components/ErrorAnchor';
 import type { EntryForm } from '../form/formSchema';
 
-/** Below this screen width, divided by the font scale, the value is placed under the label. */
-const MIN_SIDE_BY_SIDE_WIDTH = 350;
+/** Beyond any of these, the value is placed under the label. */
+const SIDE_BY_SIDE_LIMITS = { minScreenWidth: 350, maxLabelLength: 13, maxValueLength: 45 };
 
 interface CustomFieldRowProps {
   form: EntryForm;
@@ -34,7 +34,6 @@ export function CustomFieldRow({
 }: CustomFieldRowProps): ReactElement {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const { control } = form;
   const rowPath = `customFields.rows.${rowIndex}` as const;
   const {
@@ -55,12 +54,16 @@ export function CustomFieldRow({
   });
   const hasPresetLabel = form.getValues(`${rowPath}.presetLabel`) !== '';
   const rowName = label.trim() || 'new field';
+  const isStacked =
+    width / fontScale < SIDE_BY_SIDE_LIMITS.minScreenWidth ||
+    label.length > SIDE_BY_SIDE_LIMITS.maxLabelLength ||
+    value.length > SIDE_BY_SIDE_LIMITS.maxValueLength;
 
   return (
     <ErrorAnchor names={[rowPath]} style={tw`flex-row items-start py-0.75`}>
       <DragHandle rowName={rowName} showMoveMenu={showMoveMenu} />
       <View style={tw`flex-1`}>
-        <View style={!isStacked && tw`flex-row items-start gap-2`}>
+        <View collapsable={false} style={!isStacked && tw`flex-row items-start gap-2`}>
           <BareInput
             {...labelProps}
             value={label}

@@ -9,6 +9,7 @@ import { ConfirmDialog } from '../../../shared/overlay/ConfirmDialog';
 import { showToast } from '../../../shared/overlay/showToast';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
 import { SortableCard } from '../../components/SortableCard';
+import { useFormScroll } from '../components/formScrollContext';
 import { AS_EDIT, type SectionProps } from '../form/formSchema';
 import { CustomFieldRow } from './CustomFieldRow';
 import { addPresetRows, isRowEmpty, removeRow } from './fieldList';
@@ -16,6 +17,7 @@ import { LabelSuggestions } from './LabelSuggestions';
 
 export function CustomFieldsSection({ form, subject }: SectionProps): ReactElement {
   const showOverlay = useOverlay();
+  const { revealInputAfterLayout } = useFormScroll();
   const order = useWatch({ control: form.control, name: 'customFields.order' });
   const [addedRowIndex, setAddedRowIndex] = useState<number | null>(null);
 
@@ -27,6 +29,8 @@ export function CustomFieldsSection({ form, subject }: SectionProps): ReactEleme
     const fieldList = form.getValues('customFields');
     setAddedRowIndex(fieldList.rows.length);
     form.setValue('customFields', addPresetRows(fieldList, [label]), AS_EDIT);
+    // The new row takes the focus before the sortable list has positioned it.
+    revealInputAfterLayout();
   }
 
   function removeField(rowIndex: number): void {

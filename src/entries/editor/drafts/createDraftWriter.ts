@@ -25,6 +25,8 @@ export interface DraftWriter {
   write: () => Promise<void>;
   /** Writes now even if nothing is changed, so that a picked image finds its form after a restart. */
   writeAwaitingImage: () => Promise<void>;
+  /** Calls `write`, unless the form was never used: a draft that failed to load is left alone. */
+  close: () => Promise<void>;
   /** Removes the draft and ignores all later calls. */
   remove: () => Promise<void>;
 }
@@ -38,6 +40,7 @@ export function createDraftWriter({
   onError,
 }: DraftWriterOptions): DraftWriter {
   let timeout: ReturnType<typeof setTimeout> | undefined;
+  let hasWritten = false;
   let isRemoved = false;
 
   async function writeDraft(isAwaitingImage: boolean): Promise<void> {
@@ -46,6 +49,7 @@ export function createDraftWriter({
     if (isRemoved) {
       return;
     }
+    hasWritten = true;
     // The form mutates its values in place, and the store serialises them later.
     const formValues = formValuesSchema.parse(getValues());
     const changedNames = listChangedNames(storedValues, formValues);
@@ -71,6 +75,11 @@ export function createDraftWriter({
     },
     write,
     writeAwaitingImage: () => writeDraft(true).catch(onError),
+    async close() {
+      if (hasWritten || timeout !== undefined) {
+        await write();
+      }
+    },
     remove() {
       isRemoved = true;
       return drafts.removeDraft(worldId, entryId).catch(onError);

@@ -70,6 +70,22 @@ describe('createDraftWriter', () => {
     expect(await loadValues()).toBeNull();
   });
 
+  it('removes the draft of a cancelled picker when the form closes', async () => {
+    await writer.writeAwaitingImage();
+
+    await writer.close();
+
+    expect(await drafts.listDrafts()).toEqual([]);
+  });
+
+  it('keeps a draft that an unused form did not load', async () => {
+    await drafts.saveDraft({ worldId: world.id, entryId: character.id, values: 7, imagePaths: [] });
+
+    await writer.close();
+
+    expect(await drafts.listDrafts()).toHaveLength(1);
+  });
+
   it('protects the picked image from removal', async () => {
     formValues = { ...formValues, imagePath: 'images/world-1/new.jpg' };
 

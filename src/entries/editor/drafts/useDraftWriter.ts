@@ -48,7 +48,7 @@ export function useDraftWriter(
     return () => {
       unsubscribe();
       appStateSubscription.remove();
-      void draftWriter.write();
+      void draftWriter.close();
     };
   }, [draftValues, draftWriter, subscribe]);
 
