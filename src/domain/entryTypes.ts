@@ -65,6 +65,15 @@ export const CATEGORY_LABELS: Record<EntryCategory, string> = {
   other: 'Other',
 };
 
+/** The label of the `locationId` field. */
+export const LOCATION_LABELS: Record<EntryType, string> = {
+  character: 'Home',
+  organisation: 'Based in',
+  item: 'Kept in',
+  event: 'Place',
+  location: 'Inside',
+};
+
 type EntryIdentity = Pick<Entry, 'id' | 'worldId' | 'name' | 'updatedAt'>;
 
 const EMPTY_FIELDS = {

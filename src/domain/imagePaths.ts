@@ -21,6 +21,11 @@ export function listImagePaths(world: World): string[] {
   return [...imagePaths].filter((imagePath) => imagePath !== null);
 }
 
+/** Omits the images that only the trash references. */
+export function listLiveImagePaths(world: World): string[] {
+  return listImagePaths({ ...world, trashRecords: [] });
+}
+
 /** Replaces each path that `listImagePaths` returns with the result of `mapPath`. */
 export function mapImagePaths(world: World, mapPath: (imagePath: string) => string): World {
   function mapRecord<Subject extends { imagePath: string | null }>(record: Subject): Subject {

@@ -2,13 +2,13 @@ import { formatCount } from '../../domain/text';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
 import { showToast } from '../../shared/overlay/showToast';
+import { useFailureHandler } from '../../shared/overlay/useFailureHandler';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useProgressDialog } from '../../shared/overlay/useProgressDialog';
 import { useServices } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { describeExportFailure } from '../utils/describeBackupFailure';
 import { exportBackup } from '../utils/exportBackup';
-import { useBackupFailureHandler } from './useBackupFailureHandler';
 import { useExportRecorder } from './useExportRecorder';
 
 /** The outcome is "unknown" for the share sheet, which reports neither success nor cancellation. */
@@ -24,7 +24,7 @@ export function useBackupExport(sendFile: SendFile): {
   const showOverlay = useOverlay();
   const runWithProgress = useProgressDialog();
   const recordExport = useExportRecorder();
-  const handleFailure = useBackupFailureHandler(describeExportFailure);
+  const handleFailure = useFailureHandler(describeExportFailure);
 
   async function exportWorld(): Promise<void> {
     const { file, missingImageCount } = await runWithProgress('Preparing your backup', (control) =>

@@ -2,13 +2,13 @@ import { formatCount } from '../../domain/text';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
 import { showToast } from '../../shared/overlay/showToast';
+import { useFailureHandler } from '../../shared/overlay/useFailureHandler';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useProgressDialog } from '../../shared/overlay/useProgressDialog';
 import { useRepository, useServices } from '../../shared/state/appContext';
 import { useWorldOpener } from '../../shared/state/useWorldOpener';
 import { describeImportFailure } from '../utils/describeBackupFailure';
 import { importBackup } from '../utils/importBackup';
-import { useBackupFailureHandler } from './useBackupFailureHandler';
 import { useExportRecorder } from './useExportRecorder';
 
 /** Returns a function that asks for a backup file, imports it as a new world and opens that. */
@@ -19,7 +19,7 @@ export function useBackupImport(): () => void {
   const runWithProgress = useProgressDialog();
   const openWorld = useWorldOpener();
   const recordExport = useExportRecorder();
-  const handleFailure = useBackupFailureHandler(describeImportFailure);
+  const handleFailure = useFailureHandler(describeImportFailure);
 
   async function importPickedBackup(): Promise<void> {
     const document = await services.documentPicker.pickDocument();

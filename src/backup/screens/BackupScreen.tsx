@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
+import { listLiveImagePaths } from '../../domain/imagePaths';
 import { listEntries } from '../../domain/queries/entryQueries';
 import { formatNumber } from '../../domain/text';
 import { CardList } from '../../shared/components/CardList';
@@ -19,7 +20,6 @@ import { useWorld } from '../../shared/state/useWorld';
 import { BackupStatusCard } from '../components/BackupStatusCard';
 import { SaveBackupButton } from '../components/SaveBackupButton';
 import { ShareBackupButton } from '../components/ShareBackupButton';
-import { listBackupImagePaths } from '../utils/exportBackup';
 
 export function BackupScreen(): ReactElement {
   const world = useWorld();
@@ -32,7 +32,7 @@ export function BackupScreen(): ReactElement {
           stats={[
             { label: 'Entries', value: formatNumber(listEntries(world).length) },
             { label: 'Maps', value: formatNumber(world.maps.length) },
-            { label: 'Images', value: formatNumber(listBackupImagePaths(world).length) },
+            { label: 'Images', value: formatNumber(listLiveImagePaths(world).length) },
           ]}
         />
         <Section icon={Info} title="How it works">

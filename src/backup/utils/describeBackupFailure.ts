@@ -2,6 +2,11 @@ import { InvalidWorldError, NewerVersionError } from '../../domain/errors';
 import { MAX_MAP_IMAGE_SIDE } from '../../domain/limits';
 import { formatNumber } from '../../domain/text';
 import {
+  describeLowStorage,
+  type FailureDescription,
+} from '../../shared/overlay/describeLowStorage';
+import { BYTES_PER_MEGABYTE } from '../../storage/archive/freeSpace';
+import {
   ArchiveTooLargeError,
   MAX_ARCHIVE_SIZE,
   MAX_MEMBER_COUNT,
@@ -11,18 +16,10 @@ import {
   NotArchiveError,
   UnsupportedArchiveError,
 } from '../../storage/archive/zipRecords';
-import { ImageTooLargeError, LowStorageError, NotBackupError } from './backupErrors';
+import { ImageTooLargeError, NotBackupError } from './backupErrors';
 import { MAX_DATA_SIZE } from './backupFormat';
 
-export interface FailureDescription {
-  title: string;
-  message: string;
-}
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 const BYTES_PER_GIGABYTE = 1_000_000_000;
-/** How the file systems and SQLite report a full disk. Their errors have no common code. */
-const FULL_DISK_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|(no|out of|enough) space/i;
 const LIMITS_TEXT = `${MAX_ARCHIVE_SIZE / BYTES_PER_GIGABYTE} GB, ${formatNumber(MAX_MEMBER_COUNT)} files and ${MAX_DATA_SIZE / BYTES_PER_MEGABYTE} MB of text`;
 
 const REFUSALS = [
@@ -51,24 +48,6 @@ const REFUSALS = [
     message: `An image in it is too large. Images can be up to ${formatNumber(MAX_MAP_IMAGE_SIDE)} pixels on each side.`,
   },
 ];
-
-function describeLowStorage(error: unknown): FailureDescription | null {
-  const title = 'Not enough storage';
-  if (error instanceof LowStorageError) {
-    const megabytes = Math.ceil((error.requiredBytes - error.availableBytes) / BYTES_PER_MEGABYTE);
-    return {
-      title,
-      message: `Free up at least ${formatNumber(megabytes)} MB on this device, then try again. Nothing was changed.`,
-    };
-  }
-  if (FULL_DISK_PATTERN.test(String(error))) {
-    return {
-      title,
-      message: 'Free up some space on this device, then try again. Nothing was changed.',
-    };
-  }
-  return null;
-}
 
 export function describeImportFailure(error: unknown): FailureDescription {
   const title = 'This backup could not be read';

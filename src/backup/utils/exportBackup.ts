@@ -1,15 +1,17 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
-import { listImagePaths } from '../../domain/imagePaths';
+import { listLiveImagePaths } from '../../domain/imagePaths';
 import { MAX_MAP_IMAGE_SIDE } from '../../domain/limits';
 import { createYieldPoint, type TaskControl } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
-import { writeTransferFile, type TransferFile } from '../../storage/archive/transferFiles';
+import { assertFreeSpace } from '../../storage/archive/freeSpace';
+import {
+  formatFileTime,
+  writeTransferFile,
+  type TransferFile,
+} from '../../storage/archive/transferFiles';
 import { writeZipFile, type ZipWriter } from '../../storage/archive/writeZipFile';
 import { assertWithinLimit, MAX_ARCHIVE_SIZE } from '../../storage/archive/zipLimits';
-import { assertFreeSpace } from './backupErrors';
 import { DATA_MEMBER_NAME, MAX_DATA_SIZE, toArchiveImagePath } from './backupFormat';
 import { readImageSize } from './readImageSize';
 import { countExportedRecords, serializeBackupData } from './serializeBackupData';
@@ -21,10 +23,6 @@ export interface ExportedBackup {
   file: TransferFile;
   /** The number of images that were left out because their file is missing or damaged. */
   missingImageCount: number;
-}
-
-export function listBackupImagePaths(world: World): string[] {
-  return listImagePaths({ ...world, trashRecords: [] });
 }
 
 /** Returns the file size, or null if the image is missing or an import would refuse it. */
@@ -46,7 +44,7 @@ export async function exportBackup(
   const { documentFiles, cacheFiles } = services;
   const yieldPoint = createYieldPoint(control);
 
-  const referencedPaths = listBackupImagePaths(world);
+  const referencedPaths = listLiveImagePaths(world);
   const imagePaths: string[] = [];
   let totalImageSize = 0;
   for (const imagePath of referencedPaths) {
@@ -77,8 +75,7 @@ export async function exportBackup(
     }
   }
 
-  // The seconds matter: Android cannot save into a directory that has a file of the same name.
-  const suffix = ` backup ${lightFormat(services.getTime(), 'yyyy-MM-dd HH-mm-ss')}.zip`;
+  const suffix = ` backup ${formatFileTime(services.getTime())}.zip`;
   const file = await writeTransferFile(services, { baseName: world.name, suffix }, (path) =>
     writeZipFile(cacheFiles, path, reportProgress, addMembers),
   );

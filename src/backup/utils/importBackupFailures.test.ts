@@ -17,9 +17,10 @@ import {
 import { createPngImage } from '../../../dev/testing/createPngImage';
 import { listImagePaths } from '../../domain/imagePaths';
 import { TaskCancelledError } from '../../domain/longTask';
+import type { FailureDescription } from '../../shared/overlay/describeLowStorage';
 import { createWorldRepository } from '../../storage/worldRepository';
 import { MAX_DATA_SIZE } from './backupFormat';
-import { describeImportFailure, type FailureDescription } from './describeBackupFailure';
+import { describeImportFailure } from './describeBackupFailure';
 import { importBackup } from './importBackup';
 
 const EMPTY_STATE = getDeviceState(createFakeServices());

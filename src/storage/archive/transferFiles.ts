@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import type { Services } from '../../services/services';
 
 /** Each child is named `<creation time>-<id>` and holds one file. */
@@ -8,7 +10,7 @@ const RETENTION_MS = 24 * 60 * 60 * 1000;
 const MAX_BASE_NAME_LENGTH = 50;
 const FALLBACK_BASE_NAME = 'World';
 const UNSAFE_CHARACTERS_PATTERN = /[^\p{L}\p{M}\p{N}'’(),&_-]+/gu;
-const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|(com|lpt)[\d¹²³])$/i;
 
 /** A file in the cache on its way into or out of the app. */
 export interface TransferFile {
@@ -18,13 +20,19 @@ export interface TransferFile {
   remove(): Promise<void>;
 }
 
-function toSafeBaseName(text: string): string {
+/** Returns a file name, without an extension, that is valid on every common file system. */
+export function toSafeBaseName(text: string, fallback = FALLBACK_BASE_NAME): string {
   const words = text.replace(UNSAFE_CHARACTERS_PATTERN, ' ').trim();
   const baseName = [...words].slice(0, MAX_BASE_NAME_LENGTH).join('').trim();
   if (!/[\p{L}\p{N}]/u.test(baseName)) {
-    return FALLBACK_BASE_NAME;
+    return fallback;
   }
   return WINDOWS_DEVICE_NAME_PATTERN.test(baseName) ? `${baseName}_` : baseName;
+}
+
+/** The seconds matter: Android cannot save into a directory that has a file of the same name. */
+export function formatFileTime(time: number): string {
+  return lightFormat(time, 'yyyy-MM-dd HH-mm-ss');
 }
 
 export async function removeOldTransferFiles({ cacheFiles, getTime }: Services): Promise<void> {

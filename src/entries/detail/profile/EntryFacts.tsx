@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { LOCATION_LABELS } from '../../../domain/entryTypes';
 import { listCustomFields } from '../../../domain/queries/entryQueries';
-import type { Entry, EntryType } from '../../../domain/schemas/entrySchemas';
+import type { Entry } from '../../../domain/schemas/entrySchemas';
 import { CardList } from '../../../shared/components/CardList';
 import { useTheme } from '../../../shared/theme/useTheme';
 import { FactRow } from './FactRow';
@@ -10,14 +11,6 @@ import { LocationPath } from './LocationPath';
 
 /** A longer value reads as a paragraph below its label. */
 const MAX_INLINE_VALUE_LENGTH = 80;
-
-const LOCATION_LABELS: Record<EntryType, string> = {
-  character: 'Home',
-  organisation: 'Based in',
-  item: 'Kept in',
-  event: 'Place',
-  location: 'Inside',
-};
 
 function TextFact({ label, value }: { label: string; value: string }): ReactElement {
   const { tw } = useTheme();

@@ -1,11 +1,11 @@
 import { TaskCancelledError } from '../../domain/longTask';
-import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
-import { useOverlay } from '../../shared/overlay/useOverlay';
-import { useServices } from '../../shared/state/appContext';
-import type { FailureDescription } from '../utils/describeBackupFailure';
+import { useServices } from '../state/appContext';
+import type { FailureDescription } from './describeLowStorage';
+import { ErrorDialog } from './ErrorDialog';
+import { useOverlay } from './useOverlay';
 
 /** Returns a function that logs an error and explains it in a dialog, unless the user cancelled. */
-export function useBackupFailureHandler(
+export function useFailureHandler(
   describeFailure: (error: unknown) => FailureDescription,
 ): (error: unknown) => void {
   const { logError } = useServices();
