@@ -4,9 +4,6 @@ import { Image, type ImageRef } from 'expo-image';
 import type { EncodedImage, ImageProcessor } from '../services/imageServices';
 import { saveResizedImage } from './saveResizedImage';
 
-/** Hermes provides this global, but React Native's types omit it. */
-declare function atob(base64: string): string;
-
 /** A ThumbHash is computed at 100 pixels, where a narrower image would have a side of 0. */
 const MAX_THUMBHASH_ASPECT_RATIO = 50;
 /** Bit 23 of a ThumbHash is set if any sampled pixel is not opaque. */
