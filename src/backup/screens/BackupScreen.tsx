@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { listLiveImagePaths } from '../../domain/imagePaths';
 import { listEntries } from '../../domain/queries/entryQueries';
 import { formatNumber } from '../../domain/text';
+import { ButtonRow } from '../../shared/components/ButtonRow';
 import { CardList } from '../../shared/components/CardList';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
 import { StatStrip } from '../../shared/components/StatStrip';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenFooter } from '../../shared/layout/ScreenFooter';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useServices } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -35,6 +35,10 @@ export function BackupScreen(): ReactElement {
             { label: 'Images', value: formatNumber(listLiveImagePaths(world).length) },
           ]}
         />
+        <ButtonRow>
+          {directoryExporter && <SaveBackupButton exporter={directoryExporter} />}
+          <ShareBackupButton />
+        </ButtonRow>
         <Section icon={Info} title="How it works">
           <CardList>
             <ListRow
@@ -55,10 +59,6 @@ export function BackupScreen(): ReactElement {
           </CardList>
         </Section>
       </ScreenScrollView>
-      <ScreenFooter>
-        {directoryExporter && <SaveBackupButton exporter={directoryExporter} />}
-        <ShareBackupButton />
-      </ScreenFooter>
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ const REFUSALS = [
   },
   {
     errorTypes: [UnsupportedArchiveError],
-    message: 'The file has a password or unusual compression. Unpack it and zip it again plainly.',
+    message: 'The file has a password or unusual compression. Unzip it, then zip it again.',
   },
   {
     errorTypes: [NewerVersionError],

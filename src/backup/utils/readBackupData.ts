@@ -9,12 +9,6 @@ import { assertWithinLimit } from '../../storage/archive/zipLimits';
 import { NotBackupError } from './backupErrors';
 import { DATA_MEMBER_NAME, MAX_DATA_SIZE } from './backupFormat';
 
-/** Expo's runtime provides this global, but React Native's types omit it. */
-declare const TextDecoder: new (
-  encoding: 'utf-8',
-  options: { fatal: boolean },
-) => { decode(bytes: Uint8Array): string };
-
 /** Finds data.json, also inside the directories that another program put around the backup. */
 export function findDataMember(members: ReadonlyMap<string, ZipMember>): ZipMember {
   const topLevelMember = members.get(DATA_MEMBER_NAME);
