@@ -13,6 +13,7 @@ import { useWorld } from '../../shared/state/useWorld';
 import { useTheme } from '../../shared/theme/useTheme';
 import { FindingActions, type FindingProps } from './FindingActions';
 
+const NO_BREAK_SPACE = '\u00A0';
 const STATUS_BADGES = {
   toReview: { icon: TriangleAlert, tone: 'warning' },
   intended: { icon: BookmarkCheck, tone: 'primary' },
@@ -37,7 +38,7 @@ export function FindingCard({ finding, status }: FindingProps): ReactElement {
             part
           ) : (
             <Text key={index} style={tw`font-bold`}>
-              {formatYear(part, yearLabel)}
+              {formatYear(part, yearLabel).replace(' ', NO_BREAK_SPACE)}
             </Text>
           ),
         )}

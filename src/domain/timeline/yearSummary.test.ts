@@ -37,6 +37,16 @@ describe('getYearSummary', () => {
     expect(summary).toMatchObject({ livingCharacters: [], possiblyLivingCharacters: [character] });
   });
 
+  it.each([
+    [120, { birthCount: 1, deathCount: 0 }],
+    [150, { birthCount: 0, deathCount: 0 }],
+    [180, { birthCount: 0, deathCount: 1 }],
+  ])('in year %s, counts %j for a character of 120 to 180', (year, expectedCounts) => {
+    const world = buildWorld({ characters: [buildCharacter({ startYear: 120, endYear: 180 })] });
+
+    expect(getYearSummary(world, year)).toMatchObject(expectedCounts);
+  });
+
   it('omits a dissolved organisation', () => {
     const world = buildWorld({ organisations: [buildOrganisation({ endYear: 159 })] });
 

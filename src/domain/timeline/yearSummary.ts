@@ -19,6 +19,8 @@ export interface YearSummary {
   livingCharacters: Character[];
   /** The characters who have not died yet, but whose year of birth is unknown. */
   possiblyLivingCharacters: Character[];
+  birthCount: number;
+  deathCount: number;
   organisations: { organisation: Organisation; members: Member[] }[];
 }
 
@@ -64,6 +66,8 @@ export function getYearSummary(world: World, year: number): YearSummary {
     events: listEvents(world, year),
     livingCharacters: characters.filter((character) => isPresenceCertain(character, year)),
     possiblyLivingCharacters: characters.filter((character) => !isPresenceCertain(character, year)),
+    birthCount: characters.filter(({ startYear }) => startYear === year).length,
+    deathCount: characters.filter(({ endYear }) => endYear === year).length,
     organisations: listOrganisations(world, year),
   };
 }

@@ -33,7 +33,7 @@ export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardPr
         <Text numberOfLines={3} style={tw`type-name max-w-full`}>
           {entry.name}
         </Text>
-        <Text numberOfLines={3} style={tw`type-caption max-w-full`}>
+        <Text style={tw`type-caption max-w-full`}>
           <Text style={tw`font-bold text-${entry.type}-text`}>{label}</Text>
           {detail !== '' && ` · ${detail}`}
         </Text>

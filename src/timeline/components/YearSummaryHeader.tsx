@@ -29,7 +29,8 @@ export function YearSummaryHeader({ summary, year }: YearSummaryHeaderProps): Re
         stats={[
           { label: 'Events', value: formatNumber(summary.events.length) },
           { label: 'Alive', value: formatNumber(summary.livingCharacters.length) },
-          { label: 'Organisations', value: formatNumber(summary.organisations.length) },
+          { label: 'Births', value: formatNumber(summary.birthCount) },
+          { label: 'Deaths', value: formatNumber(summary.deathCount) },
         ]}
       />
     </View>
