@@ -9,6 +9,7 @@ import {
   buildOrganisation,
   buildWorld,
 } from '../dev/testing/builders';
+import { EditorPage } from './support/EditorPage';
 import { expect, test } from './support/fixtures';
 import { getCenter } from './support/Touchscreen';
 
@@ -44,14 +45,13 @@ test('acceptance 6: "Events only" leaves just the linked event of year 150', asy
   await page.getByRole('tab', { name: 'Timeline' }).tap();
   await page.getByRole('button', { name: 'Add to the timeline' }).tap();
   await page.getByRole('button', { name: 'Event', exact: true }).tap();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Siege of Highmere');
-  await page.getByRole('textbox', { name: 'Start year' }).fill('150');
-  await page.getByRole('button', { name: 'Add link' }).tap();
-  for (const { name } of [maren, guild, blade]) {
-    await page.getByRole('checkbox', { name }).tap();
-  }
-  await page.getByRole('button', { name: 'Done · 3' }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
+  const editorPage = new EditorPage(page);
+  const linkedNames = [maren.name, guild.name, blade.name];
+  await editorPage.getInput('Name').fill('Siege of Highmere');
+  await editorPage.getInput('Start year').fill('150');
+  await editorPage.addConnections('Add link', linkedNames);
+  await editorPage.save();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   const eventMarker = page.getByRole('button', { name: 'Siege of Highmere · 150 · Event' });
 
   await jumpToYear(page, '150');
@@ -65,7 +65,7 @@ test('acceptance 6: "Events only" leaves just the linked event of year 150', asy
 
   await eventMarker.tap();
 
-  for (const { name } of [maren, guild, blade]) {
+  for (const name of linkedNames) {
     await expect(page.getByRole('button', { name })).toBeVisible();
   }
 });

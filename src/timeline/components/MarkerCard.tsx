@@ -34,7 +34,7 @@ export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardPr
           {entry.name}
         </Text>
         <Text style={tw`type-caption max-w-full`}>
-          <Text style={tw`font-bold text-${entry.type}-text`}>{label}</Text>
+          <Text style={tw.style(`font-bold text-${entry.type}-text`)}>{label}</Text>
           {detail !== '' && ` · ${detail}`}
         </Text>
       </View>

@@ -19,10 +19,10 @@ export function SubjectCard({ subject }: { subject: TimelineSubject }): ReactEle
       <View style={tw`flex-row items-center gap-3.5 p-3.5`}>
         <EntryThumbnail entry={subject} size={60} />
         <View style={tw`flex-1 items-start gap-0.5`}>
-          <Text role="heading" style={tw`type-title max-w-full text-${subject.type}-title`}>
+          <Text role="heading" style={tw.style(`type-title max-w-full text-${subject.type}-title`)}>
             {subject.name}
           </Text>
-          <Text style={tw`type-secondary text-${subject.type}-text`}>
+          <Text style={tw.style(`type-secondary text-${subject.type}-text`)}>
             {joinDetails([getCategoryLabel(subject), formatEntryYears(subject, yearLabel)])}
           </Text>
         </View>
