@@ -156,7 +156,7 @@ test('entries at their limits', async ({ app, page, captureScreen }) => {
   await captureScreen('entry-picker');
 
   await page.getByRole('searchbox').fill('Nan');
-  await expect(page.getByText('Nothing to choose')).toBeVisible();
+  await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen('entry-picker-no-matches');
 
   await tapButton(page, 'Cancel');

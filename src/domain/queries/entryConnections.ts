@@ -15,12 +15,12 @@ export interface RelationshipConnection extends Connection {
   relationship: Relationship;
 }
 
-export interface PinConnection {
+interface PinConnection {
   pin: Pin;
   map: WorldMap;
 }
 
-export interface EntryConnections {
+interface EntryConnections {
   groups: ConnectionGroup[];
   relationships: RelationshipConnection[];
   pins: PinConnection[];

@@ -47,7 +47,7 @@ function listChoices<Type extends EntryType>(
 
 function getEmptyMessage(query: string, canCreate: boolean): string {
   if (query !== '') {
-    return 'Nothing to choose matches your search.';
+    return 'No matches. Check the spelling, or try fewer words.';
   }
   return canCreate ? 'Nothing to choose yet. Type a name to create it.' : 'Nothing to choose yet.';
 }
