@@ -53,6 +53,7 @@ export function FileCard({
           description: joinDetails([
             formatCount(listDataRows(mapping).length, 'row'),
             formatCount(columns.length, 'column'),
+            'Change\u00A0file',
           ]),
           icon: FileSpreadsheet,
           tone: 'primary',

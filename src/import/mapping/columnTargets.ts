@@ -68,6 +68,8 @@ export function listTargets(rowType: RowType): ColumnTarget[] {
   const connectionTargets: ColumnTarget[] =
     rowType === 'location' ? ['location'] : ENTRY_TYPES.filter((type) => type !== rowType);
   return [
+    'customField',
+    'ignored',
     ...nameTargets,
     'aliases',
     'category',
@@ -76,7 +78,5 @@ export function listTargets(rowType: RowType): ColumnTarget[] {
     'tags',
     ...DATE_TARGETS[rowType],
     ...connectionTargets,
-    'customField',
-    'ignored',
   ];
 }

@@ -27,8 +27,8 @@ export function describeImportedRows({ importedRows, mapping }: ImportPlan): str
 export function describeExtraRecords({ records, mapping }: ImportPlan): string | null {
   const parts = COUNTED_RECORD_TYPES.filter(
     (type) => type !== mapping.rowType && records[`${type}s`].length > 0,
-  ).map((type) => formatCount(records[`${type}s`].length, `new ${type}`));
-  return parts.length === 0 ? null : `Plus ${formatList(parts)}.`;
+  ).map((type) => formatCount(records[`${type}s`].length, type));
+  return parts.length === 0 ? null : `Also new: ${formatList(parts)}.`;
 }
 
 /** Returns a sentence about the parts of the file that the import leaves out, or null. */
