@@ -106,5 +106,6 @@ export async function connectEntries(
       assertRecordCount(results, context);
     }
     results.importedRows.push({ kind: 'entry', entry, connectedEntries: [...connectedEntries] });
+    await yieldPoint(index / drafts.length);
   }
 }

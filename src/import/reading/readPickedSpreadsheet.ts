@@ -1,21 +1,9 @@
 import type { YieldPoint } from '../../domain/longTask';
 import type { PickedDocument } from '../../services/documentServices';
 import type { Services } from '../../services/services';
-import { writeTransferFile, type TransferFile } from '../../storage/archive/transferFiles';
-import { withHandle } from '../../storage/archive/withHandle';
+import { withPickedDocument } from '../../storage/archive/withPickedDocument';
 import { assertFileSize } from './decodeSpreadsheet';
 import { parseSpreadsheet, type Spreadsheet } from './parseSpreadsheet';
-
-async function copyToCache(services: Services, document: PickedDocument): Promise<TransferFile> {
-  try {
-    assertFileSize(document.size ?? 0);
-    return await writeTransferFile(services, { baseName: 'import', suffix: '.csv' }, (path) =>
-      services.cacheFiles.copyFromUri(document.uri, path),
-    );
-  } finally {
-    await services.releaseTemporaryFile(document.uri).catch(services.logError);
-  }
-}
 
 /** Parses `document` and leaves no copy of it on the device. */
 export async function readPickedSpreadsheet(
@@ -23,11 +11,10 @@ export async function readPickedSpreadsheet(
   document: PickedDocument,
   yieldPoint: YieldPoint,
 ): Promise<Spreadsheet> {
-  const file = await copyToCache(services, document);
-  const bytes = await withHandle(services.cacheFiles.openForReading(file.path), (handle) => {
+  const bytes = await withPickedDocument(services, document, assertFileSize, (input) => {
     // A document provider does not always report `document.size`.
-    assertFileSize(handle.size);
-    return handle.read(0, handle.size);
-  }).finally(() => file.remove());
+    assertFileSize(input.size);
+    return input.read(0, input.size);
+  });
   return parseSpreadsheet(bytes, yieldPoint);
 }
