@@ -9,6 +9,7 @@ import { IconButton } from '../../shared/components/IconButton';
 import { Touchable } from '../../shared/components/Touchable';
 import { StoredImage } from '../../shared/images/StoredImage';
 import { useIsImageMissing } from '../../shared/images/useIsImageMissing';
+import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useTheme } from '../../shared/theme/useTheme';
 import { useMapActions } from '../hooks/useMapActions';
@@ -19,6 +20,7 @@ export function MapCard({ map, pinCount }: { map: WorldMap; pinCount: number }):
   const navigation = useAppNavigation();
   const { showMenu } = useMapActions(map);
   const isImageMissing = useIsImageMissing(map.imagePath);
+  const previewHeight = useIsWideScreen() ? 300 : 190;
   const pinText = pinCount === 0 ? 'No pins yet' : formatCount(pinCount, 'pin');
   const caption = isImageMissing ? `${pinText} · Image missing` : pinText;
   return (
@@ -27,7 +29,7 @@ export function MapCard({ map, pinCount }: { map: WorldMap; pinCount: number }):
         aria-label={`Open ${map.name}, ${caption}`}
         onPress={() => navigation.push('MapView', { mapId: map.id })}
       >
-        <View style={tw`h-44`}>
+        <View style={{ height: previewHeight }}>
           <StoredImage
             imagePath={isImageMissing ? null : map.imagePath}
             fallback={<MapPlaceholder iconSize={44} />}
@@ -43,7 +45,7 @@ export function MapCard({ map, pinCount }: { map: WorldMap; pinCount: number }):
           </View>
         </View>
       </Touchable>
-      <View style={tw`absolute right-1 top-47`}>
+      <View style={[tw`absolute right-1 mt-3`, { top: previewHeight }]}>
         <IconButton icon={Ellipsis} label={`More actions for ${map.name}`} onPress={showMenu} />
       </View>
     </View>

@@ -14,7 +14,6 @@ import { useTheme } from '../../shared/theme/useTheme';
 import { useMapActions } from '../hooks/useMapActions';
 import { useMapScene } from '../hooks/useMapScene';
 import { usePinEditing } from '../hooks/usePinEditing';
-import { FOCUSED_PIN_SCALE } from '../utils/mapCamera';
 import type { PinnedEntry } from '../utils/pinnedEntries';
 import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
@@ -39,7 +38,7 @@ export function MapView({ map, initialPinId, backLabel }: MapViewProps): ReactEl
   function focusPin({ pin, point }: PinnedEntry): void {
     editing.setPlacement(null);
     editing.selectPin(pin.id);
-    scene.viewport.centerOn(point, FOCUSED_PIN_SCALE);
+    scene.focusPoint(point);
   }
 
   function showPinList(): void {

@@ -22,6 +22,7 @@ import { PinPager } from './PinPager';
 
 /** A longer note scrolls, so that the card leaves the map visible. */
 const MAX_BODY_HEIGHT = 176;
+const MAX_FONT_SCALE = 1.5;
 
 interface PinCardProps {
   pinnedEntry: PinnedEntry;
@@ -46,13 +47,18 @@ export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps
       <ScrollView
         key={pin.id}
         alwaysBounceVertical={false}
-        style={{ maxHeight: MAX_BODY_HEIGHT * fontScale }}
+        style={{ maxHeight: MAX_BODY_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }}
         contentContainerStyle={tw`gap-2.5`}
       >
         <View style={tw`flex-row items-center gap-2.5`}>
           <EntryThumbnail entry={entry} size={50} />
           <View style={tw`flex-1`}>
-            <Text role="heading" numberOfLines={2} style={tw`type-heading text-[17px]`}>
+            <Text
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={tw`type-heading text-[17px]`}
+            >
               {entry.name}
             </Text>
             <PinnedEntryCaption entry={entry} />
@@ -60,7 +66,11 @@ export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps
           <IconButton icon={X} label="Close" variant="subtle" onPress={() => onSelect(null)} />
         </View>
         {pin.note !== '' && (
-          <Text selectable style={tw`type-body text-[15px] leading-[21px]`}>
+          <Text
+            selectable
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={tw`type-body text-[15px] leading-[21px]`}
+          >
             {pin.note}
           </Text>
         )}

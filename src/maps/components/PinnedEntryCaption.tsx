@@ -12,7 +12,7 @@ export function PinnedEntryCaption({ entry }: { entry: PinnableEntry }): ReactEl
   const { tw } = useTheme();
   const yearsText = formatEntryYears(entry, useWorld().yearLabel);
   return (
-    <Text style={tw`type-caption`}>
+    <Text maxFontSizeMultiplier={1.5} style={tw`type-caption`}>
       <Text style={tw.style(`font-bold text-${entry.type}-text`)}>{getCategoryLabel(entry)}</Text>
       {yearsText !== '' && ` · ${yearsText}`}
     </Text>

@@ -8,7 +8,12 @@ import { toScreenPoint } from '../../shared/viewport/camera';
 import { getImageBounds } from '../../shared/viewport/imageBounds';
 import { useViewport, type ViewportController } from '../../shared/viewport/useViewport';
 import { clusterPins, type PinCluster } from '../utils/clusterPins';
-import { getOpeningCamera, getUncoveredRect, MAX_MAP_SCALE } from '../utils/mapCamera';
+import {
+  FOCUSED_PIN_ZOOM,
+  getOpeningCamera,
+  getUncoveredRect,
+  MAX_MAP_SCALE,
+} from '../utils/mapCamera';
 import { filterPinsByYear, listPinnedEntries, type PinnedEntry } from '../utils/pinnedEntries';
 
 export interface MapScene {
@@ -22,6 +27,8 @@ export interface MapScene {
   clusters: PinCluster[];
   /** Centres the content point `point` if it is off screen or where a card can cover it. */
   revealPoint: (point: Point) => void;
+  /** Centres the content point `point` and zooms in on it. */
+  focusPoint: (point: Point) => void;
 }
 
 export function useMapScene(map: WorldMap, selectedPinId: string | null): MapScene {
@@ -48,5 +55,9 @@ export function useMapScene(map: WorldMap, selectedPinId: string | null): MapSce
     }
   }
 
-  return { viewport, contentBounds, year, pinnedEntries, clusters, revealPoint };
+  function focusPoint(point: Point): void {
+    centerOn(point, (limits?.fitScale ?? 0) * FOCUSED_PIN_ZOOM);
+  }
+
+  return { viewport, contentBounds, year, pinnedEntries, clusters, revealPoint, focusPoint };
 }

@@ -147,6 +147,17 @@ describe('MapViewScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the new name of a renamed map', async () => {
+    await openMap();
+    await pressControl('Map actions');
+
+    await pressControl('Rename');
+    await enterText('Map name', 'The North');
+    await pressControl('Rename');
+
+    expect(await screen.findByRole('heading', { name: 'The North' })).toBeOnTheScreen();
+  });
+
   it('restores a deleted map with its pins', async () => {
     await openMap();
     await pressControl('Map actions');

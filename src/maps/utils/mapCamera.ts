@@ -15,8 +15,8 @@ import {
 import type { PinnedEntry } from './pinnedEntries';
 
 export const MAX_MAP_SCALE = 5;
-export const FOCUSED_PIN_SCALE = 1.2;
-/** A multiple of the fit scale. */
+/** Both zooms are multiples of the fit scale. */
+export const FOCUSED_PIN_ZOOM = 2.5;
 const MAX_FILL_ZOOM = 1.5;
 /** The screen space that a marker and its label need on each side of the tip. */
 const MARKER_MARGIN = 36;
@@ -50,7 +50,7 @@ export function getOpeningCamera(
   const { frame, fitScale } = limits;
   const selected = pinnedEntries.find(({ pin }) => pin.id === selectedPinId);
   if (selected) {
-    return getCenteredCamera(selected.point, Math.max(fitScale, FOCUSED_PIN_SCALE), limits);
+    return getCenteredCamera(selected.point, fitScale * FOCUSED_PIN_ZOOM, limits);
   }
   const points = pinnedEntries.map(({ point }) => point);
   const fillCamera = getFillCamera(points, limits);
@@ -63,5 +63,7 @@ export function getOpeningCamera(
 
 /** Returns the part of `frame` in which a marker's tip leaves the marker clear of the panel. */
 export function getUncoveredRect(frame: Rect): Rect {
-  return inflateRect({ ...frame, height: frame.height - BOTTOM_PANEL_HEIGHT }, -MARKER_MARGIN);
+  // Centring a marker from the upper half would move it towards the panel.
+  const height = Math.max(frame.height - BOTTOM_PANEL_HEIGHT, frame.height / 2 + MARKER_MARGIN);
+  return inflateRect({ ...frame, height }, -MARKER_MARGIN);
 }
