@@ -110,6 +110,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
+          selector: 'TaggedTemplateExpression[tag.name="tw"][quasi.expressions.length>0]',
+          message: 'React Compiler skips a component with an interpolated tag. Use tw.style().',
+        },
+        {
           selector: 'JSXAttribute[name.name="maxLength"]',
           message: 'maxLength truncates pasted text. Validate the length and show a counter.',
         },

@@ -56,13 +56,13 @@ export function BackupStatusCard(): ReactElement {
     <AccentCard accent={accent}>
       <View style={tw`items-center gap-1 px-4 pb-5 pt-4`}>
         <IconBadge icon={Archive} tone={accent} size={56} />
-        <Text numberOfLines={2} style={tw`type-label pt-2 text-center text-${accent}-text`}>
+        <Text numberOfLines={2} style={tw.style(`type-label pt-2 text-center text-${accent}-text`)}>
           {world.name}
         </Text>
-        <Text role="heading" style={tw`type-title text-center text-${accent}-title`}>
+        <Text role="heading" style={tw.style(`type-title text-center text-${accent}-title`)}>
           {title}
         </Text>
-        <Text style={tw`type-secondary text-center text-${accent}-text`}>{message}</Text>
+        <Text style={tw.style(`type-secondary text-center text-${accent}-text`)}>{message}</Text>
       </View>
     </AccentCard>
   );

@@ -48,7 +48,7 @@ export function EntryPreviewCard({ row }: { row: ImportedEntryRow }): ReactEleme
             <Text numberOfLines={2} style={tw`type-name max-w-full`}>
               {entry.name}
             </Text>
-            <Text style={tw`type-caption font-bold text-${entry.type}-text`}>
+            <Text style={tw.style(`type-caption font-bold text-${entry.type}-text`)}>
               {formatEntryYears(entry)}
             </Text>
           </View>

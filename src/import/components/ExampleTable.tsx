@@ -67,7 +67,7 @@ export function ExampleTable({ type }: { type: EntryType }): ReactElement {
                 numberOfLines={1}
                 style={
                   rowIndex === 0
-                    ? tw`type-label text-${type}-title`
+                    ? tw.style(`type-label text-${type}-title`)
                     : tw`type-secondary text-foreground`
                 }
               >

@@ -23,9 +23,13 @@ export function ResultCard({ title, actionLabel, accent, onPress }: ResultCardPr
       <AccentCard accent={accent}>
         <View style={tw`items-center gap-1 px-4 pb-4 pt-4.5`}>
           <IconBadge icon={CircleCheckBig} tone={accent} size={52} />
-          <Text style={tw`type-title pt-1.5 text-center text-${accent}-title`}>{title}</Text>
+          <Text style={tw.style(`type-title pt-1.5 text-center text-${accent}-title`)}>
+            {title}
+          </Text>
           <View style={tw`flex-row items-center gap-0.5`}>
-            <Text style={tw`type-label shrink text-[15px] text-${accent}-text`}>{actionLabel}</Text>
+            <Text style={tw.style(`type-label shrink text-[15px] text-${accent}-text`)}>
+              {actionLabel}
+            </Text>
             <ChevronRight size={17} color={accents[accent].text} />
           </View>
         </View>

@@ -25,10 +25,10 @@ export function TopicPage({
     <ScreenScrollView>
       <AccentCard accent={accent}>
         <View style={tw`gap-1 p-4`}>
-          <Text role="heading" style={tw`type-title text-${accent}-title`}>
+          <Text role="heading" style={tw.style(`type-title text-${accent}-title`)}>
             {headline}
           </Text>
-          <Text style={tw`type-body text-${accent}-text`}>{introduction}</Text>
+          <Text style={tw.style(`type-body text-${accent}-text`)}>{introduction}</Text>
         </View>
       </AccentCard>
       {topics.map((topic) => (

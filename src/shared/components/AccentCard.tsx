@@ -20,11 +20,13 @@ export function AccentCard({
     <View
       {...viewProps}
       style={[
-        tw`overflow-hidden rounded-control border border-${accent}-border bg-${accent}-fill`,
+        tw.style(
+          `overflow-hidden rounded-control border border-${accent}-border bg-${accent}-fill`,
+        ),
         style,
       ]}
     >
-      <View style={tw`h-1.25 bg-${accent}-accent`} />
+      <View style={tw.style(`h-1.25 bg-${accent}-accent`)} />
       {children}
     </View>
   );

@@ -27,7 +27,9 @@ export function Banner({
   const { tw, colors } = useTheme();
   const { classes, colorName } = TONES[tone];
   const color = colors[colorName];
-  const bannerStyle = tw`surface min-h-11 flex-row items-center gap-2 rounded-control px-3 py-2.5 ${classes}`;
+  const bannerStyle = tw.style(
+    `surface min-h-11 flex-row items-center gap-2 rounded-control px-3 py-2.5 ${classes}`,
+  );
   const content = (
     <>
       <Icon size={18} color={color} />

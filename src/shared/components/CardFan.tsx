@@ -34,8 +34,8 @@ function FanCard({ face, style }: { face: CardFace; style?: ViewStyle }): ReactE
       <AccentCard accent={accent} style={tw`h-35 w-27.5`}>
         <View style={tw`items-center gap-1.5 pt-3.5`}>
           <IconBadge icon={icon} tone={accent} size={46} />
-          <View style={tw`mt-2 h-1.75 w-18 rounded-full bg-${accent}-border`} />
-          <View style={tw`h-1.75 w-12 rounded-full bg-${accent}-border/50`} />
+          <View style={tw.style(`mt-2 h-1.75 w-18 rounded-full bg-${accent}-border`)} />
+          <View style={tw.style(`h-1.75 w-12 rounded-full bg-${accent}-border/50`)} />
         </View>
       </AccentCard>
     </View>

@@ -81,7 +81,9 @@ export function Chip(props: ChipProps): ReactElement {
       style={tw`min-w-11 max-w-full py-1`}
     >
       <View
-        style={tw`surface min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet px-3 py-1 ${classes}`}
+        style={tw.style(
+          `surface min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet px-3 py-1 ${classes}`,
+        )}
       >
         {Icon && <Icon size={16} color={detailColor} style={tw`shrink-0`} />}
         <View style={tw`shrink flex-row flex-wrap gap-x-1.5`}>

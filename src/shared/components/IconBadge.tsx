@@ -44,7 +44,7 @@ export function IconBadge({
     <View
       aria-hidden
       style={[
-        theme.tw`items-center justify-center ${fill}`,
+        theme.tw.style(`items-center justify-center ${fill}`),
         { width: size, height: size, borderRadius: size * 0.27 },
       ]}
     >

@@ -41,7 +41,10 @@ export function EntryCard({ entry, caption, query, onPress }: EntryCardProps): R
             style={tw`type-name max-w-full`}
           />
           {caption !== '' && (
-            <Text numberOfLines={1} style={tw`type-caption font-bold text-${entry.type}-text`}>
+            <Text
+              numberOfLines={1}
+              style={tw.style(`type-caption font-bold text-${entry.type}-text`)}
+            >
               {caption}
             </Text>
           )}

@@ -18,10 +18,14 @@ export function EntryCountPills({ entryCounts }: { entryCounts: EntryCounts }): 
             key={type}
             role="img"
             aria-label={formatCount(entryCounts[type], type)}
-            style={tw`min-h-7.5 flex-row items-center gap-1.5 rounded-full border px-2.5 border-${type}-border bg-${type}-fill`}
+            style={tw.style(
+              `min-h-7.5 flex-row items-center gap-1.5 rounded-full border px-2.5 border-${type}-border bg-${type}-fill`,
+            )}
           >
             <Icon size={15} color={accents[type].text} />
-            <Text style={tw`type-label text-${type}-title`}>{formatNumber(entryCounts[type])}</Text>
+            <Text style={tw.style(`type-label text-${type}-title`)}>
+              {formatNumber(entryCounts[type])}
+            </Text>
           </View>
         );
       })}

@@ -21,14 +21,17 @@ export function EntryThumbnail({ entry, size = 44 }: EntryThumbnailProps): React
   return (
     <View
       aria-hidden
-      style={[tw`overflow-hidden bg-${type}-fill`, { width: size, height: size, borderRadius }]}
+      style={[
+        tw.style(`overflow-hidden bg-${type}-fill`),
+        { width: size, height: size, borderRadius },
+      ]}
     >
       <StoredImage
         imagePath={imagePath}
         fallback={
           <View
             style={[
-              tw`flex-1 items-center justify-center border border-${type}-border`,
+              tw.style(`flex-1 items-center justify-center border border-${type}-border`),
               { borderRadius },
             ]}
           >
@@ -37,7 +40,7 @@ export function EntryThumbnail({ entry, size = 44 }: EntryThumbnailProps): React
             ) : (
               <Text
                 allowFontScaling={false}
-                style={[tw`font-extrabold text-${type}-text`, { fontSize: size * 0.35 }]}
+                style={[tw.style(`font-extrabold text-${type}-text`), { fontSize: size * 0.35 }]}
               >
                 {initials}
               </Text>

@@ -34,7 +34,7 @@ export function CountTile({ label, count, icon, accent, onPress }: CountTileProp
         >
           <IconBadge icon={icon} tone={accent} size={isCompact ? 32 : 40} />
           <View style={tw`shrink`}>
-            <Text style={tw`type-title text-[22px] leading-[25px] text-${accent}-title`}>
+            <Text style={tw.style(`type-title text-[22px] leading-[25px] text-${accent}-title`)}>
               {formatNumber(count)}
             </Text>
             <Text

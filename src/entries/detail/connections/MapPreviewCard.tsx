@@ -54,7 +54,7 @@ export function MapPreviewCard({ map, entry, pin }: MapPreviewCardProps): ReactE
         {pin && (
           <View
             style={[
-              tw`floating absolute rounded-full bg-${entry.type}-accent`,
+              tw.style(`floating absolute rounded-full bg-${entry.type}-accent`),
               {
                 padding: MARKER_BORDER_WIDTH,
                 left: getMarkerOffset(x + pin.x * width, frame.width),

@@ -21,7 +21,7 @@ function Block({ source, block }: { source: Entry; block: NoteBlock }): ReactEle
       return <NoteText source={source} spans={block.spans} headingLevel={block.level} />;
     case 'quote':
       return (
-        <View style={tw`gap-2 border-l-[3px] border-${source.type}-accent py-0.5 pl-3`}>
+        <View style={tw.style(`gap-2 border-l-[3px] border-${source.type}-accent py-0.5 pl-3`)}>
           <NoteBlocks source={source} blocks={block.blocks} />
         </View>
       );
@@ -30,7 +30,9 @@ function Block({ source, block }: { source: Entry; block: NoteBlock }): ReactEle
         <View style={tw`gap-1`}>
           {block.items.map(({ marker, blocks }, index) => (
             <View key={index} style={tw`flex-row gap-1.5`}>
-              <Text style={tw`type-body min-w-4 text-center font-bold text-${source.type}-text`}>
+              <Text
+                style={tw.style(`type-body min-w-4 text-center font-bold text-${source.type}-text`)}
+              >
                 {marker}
               </Text>
               <View style={tw`flex-1 gap-1`}>

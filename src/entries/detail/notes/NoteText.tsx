@@ -64,7 +64,7 @@ export function NoteText({ source, spans, headingLevel = 0 }: NoteTextProps): Re
       <Text
         key={index}
         role="link"
-        style={tw`${getFontClass(true, isItalic)} text-${target.type}-text`}
+        style={tw.style(`${getFontClass(true, isItalic)} text-${target.type}-text`)}
         onPress={() => navigation.push('EntryDetail', { entryId: target.id })}
       >
         {target.name}

@@ -53,7 +53,7 @@ export function ProfileCard({ entry }: { entry: Entry }): ReactElement {
 
   const thumbnail = <EntryThumbnail entry={{ type, name, imagePath }} size={layout.imageSize} />;
   const summaryText = summary !== '' && (
-    <Text selectable style={tw`type-body text-[15px] leading-[21px] text-${type}-text`}>
+    <Text selectable style={tw.style(`type-body text-[15px] leading-[21px] text-${type}-text`)}>
       {summary}
     </Text>
   );
@@ -74,14 +74,16 @@ export function ProfileCard({ entry }: { entry: Entry }): ReactElement {
             )}
             <View style={tw.style('gap-0.5', isLargeText ? 'w-full' : 'flex-1')}>
               <Text
-                style={tw`type-caption font-extrabold text-[12px] uppercase tracking-[0.9px] text-${type}-text`}
+                style={tw.style(
+                  `type-caption font-extrabold text-[12px] uppercase tracking-[0.9px] text-${type}-text`,
+                )}
               >
                 {getKindText(entry)}
               </Text>
               <Text
                 selectable
                 role="heading"
-                style={tw`${nameClasses} text-left text-${type}-title`}
+                style={tw.style(`${nameClasses} text-left text-${type}-title`)}
               >
                 {name}
               </Text>

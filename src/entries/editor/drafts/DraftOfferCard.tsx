@@ -66,13 +66,13 @@ export function DraftOfferCard({ offer }: { offer: DraftOffer }): ReactElement {
         <View accessible style={tw`flex-row items-center gap-3`}>
           <EntryThumbnail entry={{ ...formValues, type }} size={54} />
           <View style={tw`flex-1`}>
-            <Text style={tw`type-caption font-extrabold uppercase text-${type}-text`}>
+            <Text style={tw.style(`type-caption font-extrabold uppercase text-${type}-text`)}>
               Unsaved draft
             </Text>
-            <Text numberOfLines={2} style={tw`type-heading text-${type}-title`}>
+            <Text numberOfLines={2} style={tw.style(`type-heading text-${type}-title`)}>
               {name}
             </Text>
-            <Text numberOfLines={2} style={tw`type-caption text-${type}-text`}>
+            <Text numberOfLines={2} style={tw.style(`type-caption text-${type}-text`)}>
               {joinDetails([worldName, formatRelativeTime(savedAt, now)])}
             </Text>
           </View>
