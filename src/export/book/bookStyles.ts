@@ -4,7 +4,8 @@
 import type { Size } from '../../domain/geometry';
 import { getAccents, THEME_COLORS, type AccentColors } from '../../shared/theme/palette';
 
-const { snow: PAPER, dusk: COVER, moss: MOSS } = THEME_COLORS;
+export const COVER_COLORS = THEME_COLORS.dusk;
+const { snow: PAPER, moss: MOSS } = THEME_COLORS;
 const ACCENTS = getAccents(false, false);
 const TIMELINE_ACCENT: AccentColors = {
   accent: MOSS.secondaryText,
@@ -72,13 +73,13 @@ header, aside, figure, svg, .unbroken, .marker, .relationships tr { page-break-i
 
 const FRONT_PAGE_STYLES = `
 .cover { position: relative; padding-top: 145%; overflow: hidden; border-radius: 12pt;
-  background: ${COVER.background}; color: ${COVER.secondaryText}; --text: ${COVER.warningText}; }
+  background: ${COVER_COLORS.background}; color: ${COVER_COLORS.secondaryText}; --text: ${COVER_COLORS.warningText}; }
 .cover-art { position: absolute; top: 0; width: 100%; height: 60%; object-fit: cover; background: white; }
-.cover-initial { width: 130pt; margin: 30% auto 0; border-radius: 50%; background: ${COVER.text};
-  color: ${COVER.background}; font-size: 68pt; font-weight: 800; line-height: 130pt; text-align: center; }
+.cover-initial { width: 130pt; margin: 30% auto 0; border-radius: 50%; background: ${COVER_COLORS.text};
+  color: ${COVER_COLORS.background}; font-size: 68pt; font-weight: 800; line-height: 130pt; text-align: center; }
 .cover-text { position: absolute; top: 66%; right: 8%; left: 8%; font-size: 14pt; }
 .cover .kicker { font-size: 10pt; letter-spacing: 0.22em; }
-h1 { margin: 8pt 0; font-size: 46pt; line-height: 1.08; letter-spacing: -0.02em; color: ${COVER.text}; }
+h1 { margin: 8pt 0; font-size: 46pt; line-height: 1.08; letter-spacing: -0.02em; color: ${COVER_COLORS.text}; }
 h1.long { font-size: 22pt; line-height: 1.15; }
 .cover-bars { position: absolute; bottom: 4%; left: 8%; }
 .cover-bars span { float: left; width: 22pt; height: 4pt; margin-right: 4pt; border-radius: 2pt; background: var(--border); }
@@ -90,16 +91,17 @@ h1.long { font-size: 22pt; line-height: 1.15; }
 .contents-links b { float: left; margin-left: -27pt; font-size: 8pt; line-height: 14pt; color: var(--text); }`;
 
 const ENTRY_STYLES = `
-.entry { padding-bottom: 20pt; }
-.entry + .entry { padding-top: 16pt; border-top: 1.25pt solid var(--border); }
+.entry { padding-bottom: 14pt; }
+.entry + .entry { padding-top: 14pt; border-top: 1.25pt solid var(--border); }
 .entry:last-child { padding-bottom: 0; }
 .entry::after { content: ''; display: block; clear: both; }
 .entry header { page-break-after: avoid; }
 .entry-text { margin-left: 124pt; }
 aside { float: left; width: 104pt; }
 aside img { display: block; width: 100%; max-height: 180pt; object-fit: contain; border-radius: 10pt; }
-.initials { height: 56pt; border-radius: 10pt; background: var(--fill); color: var(--text);
+.placeholder { height: 56pt; border-radius: 10pt; background: var(--fill); color: var(--text);
   font-size: 22pt; font-weight: 800; line-height: 56pt; text-align: center; }
+.placeholder svg { width: 28pt; height: 100%; fill: none; stroke: var(--accent); stroke-width: 2; stroke-linejoin: round; }
 .stats { margin-top: 6pt; font-size: 9pt; }
 .stats tr + tr, .facts tr { border-top: var(--rule); }
 .stats th { width: 42pt; }
@@ -115,28 +117,31 @@ aside img { display: block; width: 100%; max-height: 180pt; object-fit: contain;
 .list-marker { float: left; min-width: 16pt; margin-left: -16pt; padding-right: 4pt; font-weight: 700; color: var(--text); }
 blockquote { padding-left: 10pt; border-left: 2pt solid var(--border); font-style: italic; color: var(--title); }
 .facts { margin-top: 10pt; font-size: 9pt; }
-.facts th { width: 80pt; padding-right: 8pt; }
+.facts th { width: 84pt; padding: 3pt 6pt 0 0; vertical-align: top; }
 .facts td { padding: 2.5pt 0; }
-.reference { display: inline-block; max-width: 100%; padding-right: 9pt; vertical-align: top; }`;
+.reference { display: inline-block; min-width: 49.9%; max-width: 100%; padding-right: 6pt; vertical-align: top; }`;
 
 const FIGURE_STYLES = `
 .era { margin: 8pt 0; padding: 6pt 12pt; border-radius: 7pt; background: var(--fill); font-size: 12pt; line-height: 16pt; }
 .marker { display: table; width: 100%; table-layout: fixed; }
-.year { display: table-cell; width: 82pt; padding-right: 14pt; font-weight: 800; text-align: right; }
-.marker-text { display: table-cell; padding: 3pt 0 3pt 14pt; border-left: 1.5pt solid ${MOSS.divider}; }
+.year { display: table-cell; width: 82pt; padding: 3pt 14pt 0 0; vertical-align: top; font-weight: 800; text-align: right; }
+.marker-text { display: table-cell; padding: 3pt 0 3pt 14pt; border-left: 1.5pt solid ${MOSS.border}; }
 .marker-text::before { content: ''; float: left; width: 7.5pt; height: 7.5pt; margin: 4pt 0 0 -18.5pt;
   border-radius: 50%; background: var(--accent); }
 .marker-text small { margin-left: 4pt; }
 .marker-text p { font-size: 9pt; }
-svg { display: block; margin: 0 auto 14pt; overflow: visible; font-weight: 700; text-anchor: middle; fill: ${PAPER.text}; }
-svg rect { fill: white; stroke-width: 1.5; }
-svg g circle { fill: var(--fill); stroke: var(--border); stroke-width: 2; }
+.chart-drawing { display: block; margin: 0 auto 14pt; overflow: visible;
+  font-weight: 700; text-anchor: middle; fill: ${PAPER.text}; }
+.chart-drawing rect { fill: white; stroke-width: 1.5; }
+.chart-drawing circle { fill: var(--fill); stroke: var(--border); stroke-width: 2; }
 .node-initials { font-size: 20px; fill: var(--text); }
 .node-name { stroke: white; stroke-width: 4; stroke-linejoin: round; paint-order: stroke; }
+.relationships { margin-top: 8pt; }
 .relationships td { padding: 4pt 8pt 4pt 0; border-bottom: var(--rule); }
 .dot { display: inline-block; width: 7pt; height: 7pt; margin-right: 6pt; border-radius: 50%; }
 figure { position: relative; margin: 12pt auto 14pt; border-radius: 8pt; background: var(--fill); }
 figure img { position: absolute; top: 0; width: 100%; height: 100%; border-radius: 8pt; background: white; }
+figcaption { position: absolute; top: 12pt; width: 100%; text-align: center; color: var(--text); }
 .pin { position: absolute; box-sizing: content-box; margin: -10pt; border: 1.5pt solid white; border-radius: 50%; }
 .legend li { display: inline-block; width: 33.3%; padding: 0 8pt 6pt 23pt; vertical-align: top; font-size: 9pt; line-height: 1.3; }
 .legend .badge { float: left; margin-left: -23pt; }

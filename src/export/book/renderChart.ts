@@ -75,7 +75,7 @@ function renderSvgStart(bounds: Rect): Markup {
   const width = bounds.width + 2 * CHART_PADDING;
   const height = bounds.height + 2 * CHART_PADDING;
   return markup`
-<svg viewBox="${bounds.x - CHART_PADDING} ${bounds.y - CHART_PADDING} ${width} ${height}"
+<svg class="chart-drawing" viewBox="${bounds.x - CHART_PADDING} ${bounds.y - CHART_PADDING} ${width} ${height}"
   style="width: ${getFigureWidth({ width, height }, MAX_CHART_HEIGHT_RATIO)}; max-width: ${width * MAX_SCALE}px"
   font-size="${CHART_FONT_SIZE}">
 <clipPath id="portrait"><circle r="${NODE_RADIUS - 1}"/></clipPath>`;
@@ -110,7 +110,7 @@ export function* renderChart(book: Book, entries: readonly Entry[]): Generator<M
   for (const node of nodes) {
     yield renderNode(node, hasPortraits ? book.findImageUri(node.character.imagePath) : undefined);
   }
-  yield markup`</svg><table class="relationships">`;
+  yield markup`</svg><h3>All relationships</h3><table class="relationships">`;
   edges.sort(
     (first, second) =>
       compareByName(first.source.character, second.source.character) ||

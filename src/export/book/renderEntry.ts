@@ -1,7 +1,6 @@
 import { listEntryStats } from '../../domain/queries/entryStats';
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import { joinDetails } from '../../domain/text';
-import { getInitials } from '../../shared/images/getInitials';
 import {
   describeCategory,
   isEntry,
@@ -12,16 +11,10 @@ import {
 import { renderName, type Book } from './bookContext';
 import { markup, type Content, type Markup } from './markup';
 import { renderNotes } from './renderNotes';
+import { renderPicture } from './renderPicture';
 
 /** About half a page. Keeping a longer article in one piece would leave most of a page blank. */
 const MAX_UNBROKEN_HTML_LENGTH = 3_500;
-
-function renderPicture(book: Book, entry: Entry): Markup {
-  const imageUri = book.findImageUri(entry.imagePath);
-  return imageUri === undefined
-    ? markup`<div class="initials">${getInitials(entry.name, 2)}</div>`
-    : markup`<img alt="" src="${imageUri}">`;
-}
 
 function renderFact(label: string, value: Content): Markup {
   return markup`<tr><th>${label}</th><td>${value}</td></tr>`;
@@ -36,7 +29,7 @@ function renderReference(
     prefix !== undefined && markup`<small>${prefix}</small> `,
     renderName(book, target),
     suffix !== '' && markup` <small>${suffix}</small>`,
-  ]}</span> `;
+  ]}</span>`;
 }
 
 function renderFacts(book: Book, entry: Entry): Markup {

@@ -5,7 +5,7 @@ import { formatPercentage, getFigureWidth } from './bookStyles';
 import { markup, type Markup } from './markup';
 
 /** Leaves room on the page for the section heading and the first rows of the legend. */
-const MAX_MAP_HEIGHT_RATIO = 0.92;
+const MAX_MAP_HEIGHT_RATIO = 1.05;
 
 function renderPin({ pin, entry }: PinnedEntry, index: number): Markup {
   const position = `left: ${formatPercentage(pin.x)}; top: ${formatPercentage(pin.y)}`;
@@ -21,13 +21,17 @@ function renderLegendItem(book: Book, { pin, entry }: PinnedEntry, index: number
 export function renderMap(book: Book, map: WorldMap): Markup {
   const articleNumber = book.articleNumbers.get(map);
   const imageUri = book.findImageUri(map.imagePath);
+  const image =
+    imageUri === undefined
+      ? markup`<figcaption>The picture of this map is missing.</figcaption>`
+      : markup`<img alt="" src="${imageUri}">`;
   const pins = listPinnedEntries(book.world, map).filter(({ entry }) => book.isIncluded(entry));
   return markup`
 <article id="article-${articleNumber}" class="map-page">
   <h3><span class="kicker article-number">${articleNumber}</span><bdi>${map.name}</bdi></h3>
   <figure style="width: ${getFigureWidth(map, MAX_MAP_HEIGHT_RATIO)}">
     <div style="padding-top: ${formatPercentage(map.height / map.width)}"></div>
-    ${imageUri !== undefined && markup`<img alt="" src="${imageUri}">`}${pins.map(renderPin)}
+    ${image}${pins.map(renderPin)}
   </figure>
   <ol class="legend">${pins.map((pinnedEntry, index) => renderLegendItem(book, pinnedEntry, index))}</ol>
 </article>`;

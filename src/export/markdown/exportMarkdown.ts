@@ -44,8 +44,9 @@ export async function exportMarkdown(
   services: Services,
   world: World,
   control?: TaskControl,
+  { includesImages } = { includesImages: true },
 ): Promise<ExportedFile> {
-  const imagePaths = listLiveImagePaths(world);
+  const imagePaths = includesImages ? listLiveImagePaths(world) : [];
   const fileCount =
     WORLD_PAGE_COUNT + listEntries(world).length + world.maps.length + imagePaths.length;
   assertWithinLimit('fileCount', fileCount, MAX_MEMBER_COUNT);

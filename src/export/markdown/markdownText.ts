@@ -1,5 +1,5 @@
 /** Markdown and Obsidian syntax that notes do not support, and that the app shows as text. */
-const UNSUPPORTED_SYNTAX_PATTERN = /[<[\]`|$^~]|&(?=#?\w+;)|%(?=%)|=(?==)/;
+const UNSUPPORTED_SYNTAX_PATTERN = /[<[\]`|$^~]|&(?=#?\w+;)|%(?=%)|(?<=%)%|=(?==)/;
 const NOTES_SYNTAX_PATTERN = new RegExp(
   String.raw`${UNSUPPORTED_SYNTAX_PATTERN.source}|\\(?![*_#>+.-])|!$`,
   'g',

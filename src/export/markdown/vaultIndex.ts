@@ -1,15 +1,22 @@
 import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../../domain/entryTypes';
 import type { YieldPoint } from '../../domain/longTask';
 import { listEntriesOfType } from '../../domain/queries/entryQueries';
+import type { EntryType } from '../../domain/schemas/entrySchemas';
 import type { World } from '../../domain/schemas/worldSchemas';
 import { foldText } from '../../domain/text';
 import { toSafeBaseName } from '../../storage/archive/transferFiles';
 import { sortByName, type Subject } from '../entryProfile';
 import { toLinkLabel } from './markdownText';
 
-const IMAGE_DIRECTORY = 'Images';
+export const IMAGE_DIRECTORY = 'Images';
 
-export interface VaultPage {
+interface PageDirectory {
+  name: string;
+  type: EntryType | 'map';
+  subjects: readonly Subject[];
+}
+
+interface VaultPage {
   subject: Subject;
   directory: string;
   /** Unique in the whole vault, ignoring case, so a link needs no directory. */
@@ -27,6 +34,17 @@ export interface VaultIndex {
   pages: Map<Subject, VaultPage>;
   /** Paths in the vault, by `imagePath`. */
   imagePaths: Map<string, string>;
+}
+
+export function listPageDirectories(world: World): PageDirectory[] {
+  return [
+    ...ENTRY_TYPES.map((type) => ({
+      name: ENTRY_TYPE_DEFINITIONS[type].pluralLabel,
+      type,
+      subjects: listEntriesOfType(world, type),
+    })),
+    { name: 'Maps', type: 'map', subjects: world.maps },
+  ];
 }
 
 /** Returns a function that gives each name a safe base name, numbered if it is already in use. */
@@ -69,19 +87,14 @@ export async function buildVaultIndex(
     }
   }
 
-  async function addDirectory(directory: string, subjects: readonly Subject[]): Promise<void> {
-    for (const subject of sortByName(subjects)) {
+  for (const directory of listPageDirectories(world)) {
+    for (const subject of sortByName(directory.subjects)) {
       const baseName = allocateName(subject.name);
-      pages.set(subject, createPage(subject, directory, baseName));
+      pages.set(subject, createPage(subject, directory.name, baseName));
       addImage(subject.imagePath, baseName);
       await yieldPoint();
     }
   }
-
-  for (const type of ENTRY_TYPES) {
-    await addDirectory(ENTRY_TYPE_DEFINITIONS[type].pluralLabel, listEntriesOfType(world, type));
-  }
-  await addDirectory('Maps', world.maps);
   const homeBaseName = allocateName(world.name);
   addImage(world.coverImagePath, homeBaseName);
   return { world, homeBaseName, timelineBaseName: allocateName('Timeline'), pages, imagePaths };
