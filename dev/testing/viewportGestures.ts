@@ -50,7 +50,7 @@ export async function layOutViewport(label: string, size: Size): Promise<Viewpor
     listGestures,
     tap: (point) => fireGesture('tap', [point]),
     doubleTap: (point) => fireGesture('doubleTap', [point]),
-    longPress: (point) => fireGesture('longPress', [point]),
+    longPress: (point) => fireGesture('longPress', [{ ...point, state: State.ACTIVE }]),
     drag: (from, to, options) =>
       fireGesture('pan', [
         { ...from, state: State.BEGAN },

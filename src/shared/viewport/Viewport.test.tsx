@@ -1,11 +1,11 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import * as Reanimated from 'react-native-reanimated';
 
 import { AppProviders } from '../../../app/AppProviders';
 import { loadAppRuntime } from '../../../app/loadAppRuntime';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { listInvalidCaptures } from '../../../dev/testing/listInvalidCaptures';
 import { layOutViewport, type ViewportDriver } from '../../../dev/testing/viewportGestures';
 import { getCenter } from '../../domain/geometry';
 import type { ViewportProps } from './GestureSurface';
@@ -47,19 +47,6 @@ async function expectCamera(description: string): Promise<void> {
   await waitFor(() => expect(screen.getByRole('status')).toHaveTextContent(description), {
     timeout: 15_000,
   });
-}
-
-/** Lists what a worklet captures but cannot use on the UI thread. Callbacks are named `on…`. */
-function listInvalidCaptures(name: string, value: unknown): string[] {
-  const isLibraryFunction = name in Reanimated || name === 'scheduleOnRN';
-  if (typeof value !== 'function' || isLibraryFunction || /^on[A-Z]/.test(name)) {
-    return value === undefined ? [name] : [];
-  }
-  if (!('__closure' in value)) {
-    return [name];
-  }
-  const captures = Object.entries(value.__closure ?? {});
-  return captures.flatMap(([captureName, capture]) => listInvalidCaptures(captureName, capture));
 }
 
 describe('Viewport', () => {
