@@ -34,12 +34,12 @@ export function SegmentedControl<Value extends string>({
             <View
               collapsable={false}
               style={tw.style(
-                'min-h-9 justify-center rounded-full px-2.5 py-1',
+                'min-h-9 grow justify-center rounded-full px-2.5 py-1',
                 isSelected ? 'bg-page' : 'bg-card',
               )}
             >
               <Text
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={1.5}
                 style={tw.style(
                   'type-label text-center',
