@@ -1,3 +1,4 @@
+import { intersectsRect, type Rect } from '../../src/domain/geometry';
 import { getPairKey } from '../../src/domain/integrity/collectionRules';
 import { RELATIONSHIP_COLORS } from '../../src/domain/relationshipColors';
 import type { Relationship } from '../../src/domain/schemas/connectionSchemas';
@@ -52,4 +53,11 @@ export function buildRandomChartWorld(
     }
   }
   return buildWorld({ characters, relationships: [...relationshipsByPair.values()] });
+}
+
+/** Counts the pairs of `rects` that intersect. */
+export function countOverlaps(rects: readonly Rect[]): number {
+  return rects.flatMap((rect, index) =>
+    rects.slice(index + 1).filter((otherRect) => intersectsRect(rect, otherRect)),
+  ).length;
 }

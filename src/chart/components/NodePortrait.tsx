@@ -5,6 +5,7 @@ import { NODE_RADIUS } from '../../domain/chart/chartMetrics';
 import type { Character } from '../../domain/schemas/entrySchemas';
 import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
 import { useTheme } from '../../shared/theme/useTheme';
+import { MIN_DETAIL_SCALE } from '../utils/chartScene';
 
 const DIAMETER = 2 * NODE_RADIUS;
 const RING_WIDTH = 4;
@@ -31,6 +32,7 @@ export function NodePortrait({
       <View
         style={tw.style(
           'surface flex-1 items-center justify-center rounded-full',
+          scale < MIN_DETAIL_SCALE && 'border-4 border-character-accent',
           isHighlighted && 'border-primary bg-primary',
         )}
       >

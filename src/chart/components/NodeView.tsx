@@ -82,7 +82,7 @@ export const NodeView = memo(function NodeView({
       {hasPortrait && hasName && badgeText !== null && (
         <ChartText
           text={badgeText}
-          center={{ x: radius + BADGE_OFFSET * scale, y: radius + BADGE_OFFSET * scale }}
+          center={{ x: radius + BADGE_OFFSET.x * scale, y: radius + BADGE_OFFSET.y * scale }}
           maxWidth={maxTextWidth}
           zoom={textZoom * BADGE.zoom}
           height={BADGE.height}

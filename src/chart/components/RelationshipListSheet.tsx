@@ -29,7 +29,7 @@ export function RelationshipListSheet({ filter }: { filter: ChartFilter }): Reac
   return (
     <Sheet title="On the chart" isFullHeight actions={<Button label="Close" onPress={close} />}>
       <PageBlock>
-        <SearchField placeholder="Search by name or label" value={query} onChangeText={setQuery} />
+        <SearchField placeholder="Name or label" value={query} onChangeText={setQuery} />
         <Text role="status" style={tw`type-caption px-1`}>
           {rows.length === totalCount ? totalText : `${formatNumber(rows.length)} of ${totalText}`}
         </Text>

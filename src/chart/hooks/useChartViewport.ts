@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { getChartBounds } from '../../domain/chart/chartBounds';
+import { measureChart } from '../../domain/chart/chartGeometry';
 import type { ChartPositions } from '../../domain/chart/chartPositions';
 import { usePreferences } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -9,31 +9,28 @@ import { filterChart, type ChartFilter } from '../utils/filterChart';
 
 const MAX_SCALE = 2;
 const MAX_FIT_SCALE = 1.2;
-const PADDING = { top: 14, right: 4, bottom: 4, left: 4 };
-const YEAR_CONTROL_CLEARANCE = 72;
+/** `bottom` clears the year control even while it is hidden, so that showing it covers no node. */
+const PADDING = { top: 14, right: 4, bottom: 70, left: 4 };
 const TIP_CLEARANCE = 90;
 
 /** The camera fits the chart again after a change of focus, tags or `layoutVersion`. */
 export function useChartViewport(
   positions: ChartPositions,
-  { year, tags, focusCharacterId }: ChartFilter,
+  { tags, focusCharacterId }: ChartFilter,
   layoutVersion: number,
 ): ViewportController {
   const { characters, relationships } = useWorld();
   const { fontScale } = useWindowDimensions();
   const hasTip = usePreferences(({ dismissedTipIds }) => !dismissedTipIds.includes('chart'));
-  const tipClearance = hasTip ? TIP_CLEARANCE * fontScale : PADDING.bottom;
 
-  // The bounds ignore `year`, so that the camera stays still while the slider moves.
+  // The bounds ignore the year, so that the camera stays still while the slider moves.
   const graph = filterChart({ characters, relationships }, { year: null, tags, focusCharacterId });
-  const contentBounds = getChartBounds(
-    graph.characters.flatMap(({ id }) => positions.get(id) ?? []),
-  );
+  const contentBounds = measureChart(graph, positions);
   return useViewport({
     contentBounds,
     maxScale: MAX_SCALE,
     maxFitScale: MAX_FIT_SCALE,
-    padding: { ...PADDING, bottom: year === null ? tipClearance : YEAR_CONTROL_CLEARANCE },
+    padding: hasTip ? { ...PADDING, bottom: TIP_CLEARANCE * fontScale } : PADDING,
     fitKey: JSON.stringify([focusCharacterId, tags, layoutVersion]),
   });
 }

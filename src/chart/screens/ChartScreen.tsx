@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../shared/components/IconButton';
+import { LoadingState } from '../../shared/components/LoadingState';
 import { MenuButton } from '../../shared/layout/MenuButton';
 import { Screen } from '../../shared/layout/Screen';
 import { useOverlay } from '../../shared/overlay/useOverlay';
@@ -12,10 +13,12 @@ import { ChartView } from '../components/ChartView';
 import { EmptyChart } from '../components/EmptyChart';
 import { RelationshipListSheet } from '../components/RelationshipListSheet';
 import { useChartFilter } from '../hooks/useChartFilter';
+import { useInitialArrangement } from '../hooks/useInitialArrangement';
 
 export function ChartScreen(): ReactElement {
   const hasChart = useWorld().characters.length >= 2;
   const showOverlay = useOverlay();
+  const isArranging = useInitialArrangement();
   const filterState = useChartFilter();
   const { filter, focusCharacter } = filterState;
   return (
@@ -41,7 +44,9 @@ export function ChartScreen(): ReactElement {
         )
       }
     >
-      {hasChart ? <ChartView filterState={filterState} /> : <EmptyChart />}
+      {!hasChart && <EmptyChart />}
+      {isArranging && <LoadingState label="Arranging the chart…" />}
+      {hasChart && !isArranging && <ChartView filterState={filterState} />}
     </Screen>
   );
 }

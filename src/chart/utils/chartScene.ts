@@ -13,8 +13,8 @@ import { cullEdges } from './cullEdges';
 import { getBadgeRect } from './yearMarks';
 
 /** Below this camera scale, only the names and labels that have room are shown. */
-const MIN_DETAIL_SCALE = 0.44;
-const MIN_PORTRAIT_SCALE = 0.24;
+export const MIN_DETAIL_SCALE = 0.44;
+const MIN_PORTRAIT_SCALE = 0.32;
 const MAX_PORTRAIT_COUNT = 160;
 const MAX_LABEL_COUNT = 150;
 /** A scene with at most this many nodes keeps its portraits and labels at any scale. */
@@ -27,7 +27,7 @@ const TEXT_SCALE_STEPS = [
   { minScale: 1.45, textScale: 0.75 },
   { minScale: 0.84, textScale: 1 },
   { minScale: 0.72, textScale: 1.15 },
-  { minScale: 0.58, textScale: 1.3 },
+  { minScale: 0.53, textScale: 1.3 },
   { minScale: MIN_DETAIL_SCALE, textScale: MAX_FITTED_TEXT_SCALE },
 ];
 const BOUNDS_MARGIN_RATIO = 1.15;

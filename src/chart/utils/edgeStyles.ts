@@ -6,8 +6,8 @@ import { isEdgeDimmed } from './yearMarks';
 
 /** The alpha channel of a dimmed colour, in hexadecimal. */
 const DIMMED_ALPHA = '66';
-const MIN_SCREEN_EDGE_WIDTH = 1.25;
-const MAX_WIDE_EDGE_COUNT = 400;
+const MAX_WIDE_EDGE_COUNT = 160;
+const MAX_THIN_EDGE_COUNT = 500;
 
 export function getEdgeColor(edge: ChartEdge, year: number | null): string {
   const { color } = edge.relationship;
@@ -24,7 +24,8 @@ export function groupEdgesByColor(
 
 /** Returns a width in chart units. Many edges become hairlines, which rasterise much faster. */
 export function getEdgeWidth({ edges, scale }: ChartScene, pixelRatio: number): number {
-  return edges.length > MAX_WIDE_EDGE_COUNT
-    ? 1 / pixelRatio / scale
-    : Math.max(EDGE_WIDTH, MIN_SCREEN_EDGE_WIDTH / scale);
+  if (edges.length > MAX_THIN_EDGE_COUNT) {
+    return 1 / pixelRatio / scale;
+  }
+  return edges.length > MAX_WIDE_EDGE_COUNT ? 1 / scale : Math.max(EDGE_WIDTH, 1 / scale);
 }

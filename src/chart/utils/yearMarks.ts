@@ -6,8 +6,8 @@ import type { Character } from '../../domain/schemas/entrySchemas';
 import { formatYear } from '../../domain/years';
 import { getYearState } from '../../domain/yearView/yearState';
 
-/** The distance on each axis from a node's centre to the centre of its badge. */
-export const BADGE_OFFSET = -25;
+/** From a node's centre to the centre of its badge. */
+export const BADGE_OFFSET = { x: -22, y: -29 };
 const BADGE_CHARACTER_WIDTH = 6.5;
 const BADGE_PADDING = 7;
 
@@ -35,5 +35,8 @@ export function getBadgeRect(node: ChartNode, year: number | null, textScale: nu
   }
   const width = (text.length * BADGE_CHARACTER_WIDTH + 2 * BADGE_PADDING) * textScale;
   const height = NAME_HEIGHT * textScale;
-  return getCenteredRect({ x: node.x + BADGE_OFFSET, y: node.y + BADGE_OFFSET }, { width, height });
+  return getCenteredRect(
+    { x: node.x + BADGE_OFFSET.x, y: node.y + BADGE_OFFSET.y },
+    { width, height },
+  );
 }

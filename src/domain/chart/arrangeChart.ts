@@ -4,10 +4,10 @@ import { getChartBounds } from './chartBounds';
 import type { ChartGraph } from './chartGeometry';
 import type { ChartPositions } from './chartPositions';
 import { layOutCluster } from './clusterLayout';
+import { WIDTH_TO_HEIGHT_RATIO } from './clusterShape';
 import { listClusters, type Cluster } from './layoutGraph';
 
 const CLUSTER_GAP = 38;
-const WIDTH_TO_HEIGHT_RATIO = 0.75;
 /** Fits three unconnected nodes. */
 const MIN_ROW_WIDTH = 480;
 

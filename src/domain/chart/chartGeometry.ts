@@ -94,3 +94,10 @@ export function buildChartGeometry(
     .map(({ curve }) => getCurvePoint(curve, 0.5));
   return { nodes, edges, bounds: getChartBounds([...nodes, ...apexes]) };
 }
+
+/** Returns the bounds of the chart. Curves extend a large chart too little to be worth computing. */
+export function measureChart(graph: ChartGraph, positions: ChartPositions): Rect {
+  return graph.characters.length <= MAX_ROUTED_NODE_COUNT
+    ? buildChartGeometry(graph, positions).bounds
+    : getChartBounds(graph.characters.flatMap(({ id }) => positions.get(id) ?? []));
+}

@@ -1,9 +1,8 @@
-import { forceCollide, forceLink, forceManyBody, forceSimulation, forceX } from 'd3-force';
+import { forceCollide, forceLink, forceManyBody, forceSimulation } from 'd3-force';
 
-import { getCenter } from '../geometry';
 import type { YieldPoint } from '../longTask';
-import { getChartBounds } from './chartBounds';
 import { getFootprint, NODE_RADIUS } from './chartMetrics';
+import { alignCluster, resizeCluster } from './clusterShape';
 import { countCrossings } from './countCrossings';
 import { createSlotFinder, indexFootprints } from './freeSlots';
 import type { Cluster, LayoutNode } from './layoutGraph';
@@ -19,13 +18,18 @@ const UNTANGLING = {
   theta: 1.4,
 };
 /** The second phase makes room for names and labels. */
-const SPACING = { tickCount: 24, alphaDecay: 0.1, linkDistance: 165, collisionRadius: 84 };
+const SPACING = {
+  tickCount: 24,
+  alpha: 0.08,
+  alphaDecay: 0.1,
+  linkDistance: 165,
+  collisionRadius: 84,
+};
 const TOTAL_TICK_COUNT = UNTANGLING.tickCount + SPACING.tickCount;
 
+/** A small cluster is simulated from several roots, and resized to fit a phone. */
 const MAX_SMALL_LINK_COUNT = 60;
-/** A small cluster is simulated from several roots, and narrowed to fit a phone. */
-const SMALL_CLUSTER = { rootCount: 12, spacingAlpha: 0.6, narrowingStrength: 0.3 };
-const LARGE_CLUSTER = { rootCount: 1, spacingAlpha: 0.05, narrowingStrength: 0 };
+const MAX_ROOT_COUNT = 12;
 
 interface LayoutLink {
   source: LayoutNode;
@@ -60,37 +64,16 @@ async function untangleCluster(
   }
 }
 
-/** Centres `cluster` on the origin and rotates its principal axis to the vertical. */
-function alignCluster(cluster: Cluster): void {
-  const center = getCenter(getChartBounds(cluster));
-  let covariance = 0;
-  let varianceDifference = 0;
-  for (const node of cluster) {
-    node.x -= center.x;
-    node.y -= center.y;
-    covariance += node.x * node.y;
-    varianceDifference += node.x ** 2 - node.y ** 2;
-  }
-  const angle = Math.PI / 2 - Math.atan2(2 * covariance, varianceDifference) / 2;
-  for (const node of cluster) {
-    const { x, y } = node;
-    node.x = x * Math.cos(angle) - y * Math.sin(angle);
-    node.y = x * Math.sin(angle) + y * Math.cos(angle);
-  }
-}
-
 async function spaceCluster(
   cluster: Cluster,
   links: LayoutLink[],
-  { spacingAlpha, narrowingStrength }: typeof SMALL_CLUSTER,
   yieldPoint: YieldPoint,
 ): Promise<void> {
   const simulation = forceSimulation(cluster)
     .stop()
-    .alpha(spacingAlpha)
+    .alpha(SPACING.alpha)
     .alphaDecay(SPACING.alphaDecay)
     .force('link', forceLink(links).distance(SPACING.linkDistance))
-    .force('x', forceX().strength(narrowingStrength))
     .force('collision', forceCollide(SPACING.collisionRadius));
   for (let tick = 0; tick < SPACING.tickCount; tick += 1) {
     simulation.tick();
@@ -115,10 +98,9 @@ async function removeOverlaps(cluster: Cluster, yieldPoint: YieldPoint): Promise
 export async function layOutCluster(cluster: Cluster, yieldPoint: YieldPoint): Promise<void> {
   const links = listLinks(cluster);
   const isSmall = links.length <= MAX_SMALL_LINK_COUNT;
-  const settings = isSmall ? SMALL_CLUSTER : LARGE_CLUSTER;
   const roots = [...cluster]
     .sort((first, second) => second.neighbors.length - first.neighbors.length)
-    .slice(0, settings.rootCount);
+    .slice(0, isSmall ? MAX_ROOT_COUNT : 1);
 
   let best = { crossingCount: Infinity, nodes: cluster };
   for (const [rootIndex, root] of roots.entries()) {
@@ -126,7 +108,10 @@ export async function layOutCluster(cluster: Cluster, yieldPoint: YieldPoint): P
       yieldPoint((rootIndex + fraction) / roots.length);
     await untangleCluster(cluster, links, root, yieldInAttempt);
     alignCluster(cluster);
-    await spaceCluster(cluster, links, settings, yieldInAttempt);
+    if (isSmall) {
+      resizeCluster(cluster);
+    }
+    await spaceCluster(cluster, links, yieldInAttempt);
     await removeOverlaps(cluster, yieldInAttempt);
     const crossingCount = isSmall ? countCrossings(links) : 0;
     if (crossingCount === 0) {

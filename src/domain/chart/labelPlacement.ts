@@ -8,7 +8,7 @@ const CELL_SIZE = 120;
 /** Fractions of a curve at which its label can be centred, in order of preference. */
 const CANDIDATE_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 /** The share of a label's rectangle that may be covered: its rounded corners are empty. */
-const MAX_OVERLAP_RATIO = 0.12;
+const MAX_OVERLAP_RATIO = 0.08;
 const ARROWHEAD_SIZE = { width: 10, height: 10 };
 
 /** `x` and `y` are the centre of the label. */

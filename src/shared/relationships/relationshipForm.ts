@@ -11,6 +11,9 @@ import { getConnectionPeriod, isPeriodOrdered, toIntegerText } from '../../domai
 
 export type RelationshipFields = Omit<Relationship, 'id' | 'worldId' | 'updatedAt'>;
 
+const TITLE_PATTERN =
+  /^(the|king|queen|prince|princess|lord|lady|sir|captain|brother|sister|mrs?\.?|dr\.?) +/i;
+
 const characterIdSchema = z.string().min(1, 'Choose two characters');
 
 export const relationshipFormSchema = z
@@ -70,9 +73,13 @@ export function findLabelConflict(world: World, relationship: Relationship): str
   return findCollectionViolation('relationships', [...otherRelationships, relationship]);
 }
 
-/** Returns the first word of each name, or the full names if those words would be ambiguous. */
+function getShortName(name: string): string {
+  return name.replace(TITLE_PATTERN, '').split(' ')[0] ?? name;
+}
+
+/** Returns one word of each name, or the full names if those words are equal. */
 export function shortenNames(firstName: string, secondName: string): [string, string] {
-  const [firstWord = ''] = firstName.replace(/^the /i, '').split(' ');
-  const [secondWord = ''] = secondName.replace(/^the /i, '').split(' ');
-  return firstWord === secondWord ? [firstName, secondName] : [firstWord, secondWord];
+  const first = getShortName(firstName);
+  const second = getShortName(secondName);
+  return first === second ? [firstName, secondName] : [first, second];
 }
