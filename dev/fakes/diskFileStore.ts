@@ -1,11 +1,14 @@
-import { existsSync, statSync } from 'node:fs';
+import { appendFileSync, existsSync, readSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileStore } from '../../src/services/fileStore';
 
-/** A `FileStore` for Node commands whose files may not fit in memory. */
+/**
+ * A `FileStore` for Node commands whose files may not fit in memory. As on a device, a handle reads
+ * and writes without yielding to the event loop.
+ */
 export function createDiskFileStore(rootDirectory: string): FileStore {
   function resolvePath(path: string): string {
     return join(rootDirectory, path);
@@ -34,20 +37,18 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
       return {
         size: (await handle.stat()).size,
         async read(offset, length) {
-          const { buffer, bytesRead } = await handle.read(
-            new Uint8Array(length),
-            0,
-            length,
-            offset,
-          );
-          return buffer.subarray(0, bytesRead);
+          const bytes = new Uint8Array(length);
+          return bytes.subarray(0, readSync(handle.fd, bytes, 0, length, offset));
         },
         close: () => handle.close(),
       };
     },
     async openForWriting(path) {
       const handle = await fs.open(await preparePath(path), 'w');
-      return { write: (bytes) => handle.appendFile(bytes), close: () => handle.close() };
+      return {
+        write: async (bytes) => appendFileSync(handle.fd, bytes),
+        close: () => handle.close(),
+      };
     },
     async move(sourcePath, targetPath) {
       if (existsSync(resolvePath(targetPath))) {
