@@ -1,6 +1,12 @@
 import { createImagePath, mapImagePaths } from './imagePaths';
 import type { Entry } from './schemas/entrySchemas';
-import { COLLECTION_NAMES, type World } from './schemas/worldSchemas';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordByCollection,
+  type World,
+} from './schemas/worldSchemas';
+import { mapInSteps, runSteps, visitChunks, type Steps } from './steps';
 
 export interface WorldCopy {
   world: World;
@@ -8,21 +14,23 @@ export interface WorldCopy {
   imagePathMapping: ReadonlyMap<string, string>;
 }
 
-function createIdMapping(world: World, createId: () => string): Map<string, string> {
+function* createIdMapping(world: World, createId: () => string): Steps<Map<string, string>> {
   const idMapping = new Map<string, string>();
   for (const collectionName of COLLECTION_NAMES) {
-    for (const record of world[collectionName]) {
-      if ('id' in record) {
-        idMapping.set(record.id, createId());
+    yield* visitChunks<RecordByCollection[CollectionName]>(world[collectionName], (records) => {
+      for (const record of records) {
+        if ('id' in record) {
+          idMapping.set(record.id, createId());
+        }
       }
-    }
+    });
   }
   return idMapping;
 }
 
-function replaceIds(source: World, createId: () => string): World {
+function* replaceIds(source: World, createId: () => string): Steps<World> {
   const worldId = createId();
-  const idMapping = createIdMapping(source, createId);
+  const idMapping = yield* createIdMapping(source, createId);
 
   function mapId(id: string): string {
     const newId = idMapping.get(id);
@@ -50,36 +58,36 @@ function replaceIds(source: World, createId: () => string): World {
   return {
     ...source,
     id: worldId,
-    characters: source.characters.map(copyEntry),
-    organisations: source.organisations.map(copyEntry),
-    items: source.items.map(copyEntry),
-    events: source.events.map(copyEntry),
-    locations: source.locations.map((location) => ({
+    characters: yield* mapInSteps(source.characters, copyEntry),
+    organisations: yield* mapInSteps(source.organisations, copyEntry),
+    items: yield* mapInSteps(source.items, copyEntry),
+    events: yield* mapInSteps(source.events, copyEntry),
+    locations: yield* mapInSteps(source.locations, (location) => ({
       ...copyEntry(location),
       mapId: location.mapId === null ? null : mapId(location.mapId),
     })),
-    memberships: source.memberships.map((membership) => ({
+    memberships: yield* mapInSteps(source.memberships, (membership) => ({
       ...copyRecord(membership),
       organisationId: mapId(membership.organisationId),
       characterId: mapId(membership.characterId),
     })),
-    links: source.links.map((link) => ({
+    links: yield* mapInSteps(source.links, (link) => ({
       ...copyRecord(link),
       fromId: mapId(link.fromId),
       toId: mapId(link.toId),
     })),
-    relationships: source.relationships.map((relationship) => ({
+    relationships: yield* mapInSteps(source.relationships, (relationship) => ({
       ...copyRecord(relationship),
       sourceCharacterId: mapId(relationship.sourceCharacterId),
       targetCharacterId: mapId(relationship.targetCharacterId),
     })),
-    chartPositions: source.chartPositions.map((position) => ({
+    chartPositions: yield* mapInSteps(source.chartPositions, (position) => ({
       ...position,
       worldId,
       characterId: mapId(position.characterId),
     })),
     maps: source.maps.map(copyRecord),
-    pins: source.pins.map((pin) => ({
+    pins: yield* mapInSteps(source.pins, (pin) => ({
       ...pin,
       id: mapId(pin.id),
       mapId: mapId(pin.mapId),
@@ -97,8 +105,8 @@ function replaceIds(source: World, createId: () => string): World {
  * Returns a world that shares no id and no image path with the valid world `source`. The trash is
  * omitted, and so is each weak reference to a record that does not exist.
  */
-export function copyWorld(source: World, createId: () => string): WorldCopy {
-  const worldWithNewIds = replaceIds(source, createId);
+export function* copyWorldInSteps(source: World, createId: () => string): Steps<WorldCopy> {
+  const worldWithNewIds = yield* replaceIds(source, createId);
   const imagePathMapping = new Map<string, string>();
   const world = mapImagePaths(worldWithNewIds, (sourcePath) => {
     const extension = sourcePath.toLowerCase().endsWith('.png') ? 'png' : 'jpg';
@@ -109,4 +117,8 @@ export function copyWorld(source: World, createId: () => string): WorldCopy {
     return targetPath;
   });
   return { world, imagePathMapping };
+}
+
+export function copyWorld(source: World, createId: () => string): WorldCopy {
+  return runSteps(copyWorldInSteps(source, createId));
 }

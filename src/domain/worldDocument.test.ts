@@ -1,4 +1,10 @@
-import { buildCharacter, buildItem, buildLink, buildWorld } from '../../dev/testing/builders';
+import {
+  buildCharacter,
+  buildItem,
+  buildLink,
+  buildRelationship,
+  buildWorld,
+} from '../../dev/testing/builders';
 import { NewerVersionError } from './errors';
 import { parseWorldDocument, toWorldDocument } from './worldDocument';
 
@@ -35,6 +41,24 @@ describe('parseWorldDocument', () => {
     const document = { ...toWorldDocument(buildWorld()), characters: undefined };
 
     expect(() => parseWorldDocument(document)).toThrow(/characters/);
+  });
+
+  it('names the index of an invalid record in a large collection', () => {
+    const items = Array.from({ length: 600 }, () => buildItem());
+    const world = buildWorld({ items: [...items, buildItem({ name: '' })] });
+
+    expect(() => parseWorldDocument(toWorldDocument(world))).toThrow('document.items.600.name');
+  });
+
+  it('rejects a reversed duplicate at the other end of many relationships', () => {
+    const characters = Array.from({ length: 600 }, () => buildCharacter());
+    const chain = characters
+      .slice(1)
+      .map((target, index) => buildRelationship(characters[index]!, target));
+    const duplicate = buildRelationship(characters[1]!, characters[0]!);
+    const world = buildWorld({ characters, relationships: [...chain, duplicate] });
+
+    expect(() => parseWorldDocument(toWorldDocument(world))).toThrow('violates a collection rule');
   });
 
   it('rejects an id that two records share', () => {

@@ -1,6 +1,7 @@
 import { getImageDirectory, getRecordImagePath, listImagePaths } from '../domain/imagePaths';
 import { createYieldPoint } from '../domain/longTask';
-import { COLLECTION_NAMES, collectionsSchema } from '../domain/schemas/worldSchemas';
+import { COLLECTION_NAMES } from '../domain/schemas/worldSchemas';
+import { parseCollections } from '../domain/worldDocument';
 import type { Services } from '../services/services';
 import type { DraftStore } from './drafts/draftStore';
 import { parseRootHeader } from './segments/rootHeader';
@@ -23,7 +24,7 @@ interface Candidates {
 }
 
 function parseImagePaths(valueText: string): (string | null)[] {
-  const collections = collectionsSchema.parse(JSON.parse(valueText));
+  const collections = parseCollections(valueText);
   return COLLECTION_NAMES.flatMap((name) => collections[name].map(getRecordImagePath));
 }
 

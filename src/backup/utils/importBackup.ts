@@ -1,4 +1,4 @@
-import { copyWorld } from '../../domain/copyWorld';
+import { copyWorldInSteps } from '../../domain/copyWorld';
 import {
   createYieldPoint,
   limitToPhase,
@@ -6,6 +6,7 @@ import {
   type YieldPoint,
 } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
+import { runStepsInSlices } from '../../domain/steps';
 import type { PickedDocument } from '../../services/documentServices';
 import type { ReadHandle } from '../../services/fileStore';
 import type { Services } from '../../services/services';
@@ -39,8 +40,10 @@ async function importArchive(
   const members = await readZipDirectory(input, yieldPoint);
   const dataMember = findDataMember(members);
   const sourceWorld = await readBackupData(input, dataMember, limitToPhase(yieldPoint, DATA_PHASE));
-  await yieldPoint();
-  const { world, imagePathMapping } = copyWorld(sourceWorld, services.createId);
+  const { world, imagePathMapping } = await runStepsInSlices(
+    copyWorldInSteps(sourceWorld, services.createId),
+    yieldPoint,
+  );
 
   const rootDirectory = dataMember.name.slice(0, -DATA_MEMBER_NAME.length);
   const extractions = [...imagePathMapping].flatMap(([archivePath, targetPath]) => {

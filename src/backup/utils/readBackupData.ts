@@ -1,7 +1,8 @@
 import { InvalidWorldError } from '../../domain/errors';
 import type { YieldPoint } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
-import { parseWorldDocument } from '../../domain/worldDocument';
+import { runStepsInSlices } from '../../domain/steps';
+import { parseWorldDocumentInSteps } from '../../domain/worldDocument';
 import type { ReadHandle } from '../../services/fileStore';
 import type { ZipMember } from '../../storage/archive/readZipDirectory';
 import { readZipMember } from '../../storage/archive/readZipMember';
@@ -52,5 +53,5 @@ export async function readBackupData(
     throw new NotBackupError(`${member.name} has no schemaVersion`);
   }
   await yieldPoint();
-  return parseWorldDocument(document);
+  return runStepsInSlices(parseWorldDocumentInSteps(document), yieldPoint);
 }

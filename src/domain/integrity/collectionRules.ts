@@ -2,7 +2,7 @@ import { groupBy } from '../groupBy';
 import { MIN_YEAR } from '../limits';
 import type { Link, Relationship } from '../schemas/connectionSchemas';
 import type { WorldLocation } from '../schemas/entrySchemas';
-import type { CollectionName, WorldCollections } from '../schemas/worldSchemas';
+import type { CollectionName, RecordByCollection } from '../schemas/worldSchemas';
 import { toMatchKey } from '../text';
 import { doPeriodsOverlap, getConnectionPeriod } from '../years';
 
@@ -55,16 +55,21 @@ function hasLocationCycle(locations: readonly WorldLocation[]): boolean {
 
 const COLLECTION_RULES: {
   [Name in CollectionName]?: {
-    isViolated: (records: WorldCollections[Name]) => boolean;
+    isViolated: (records: readonly RecordByCollection[Name][]) => boolean;
+    /** Records with different scope ids never conflict. Without it, a collection is one scope. */
+    getScopeId?: (record: RecordByCollection[Name]) => string;
     message: string;
   };
 } = {
   links: {
     isViolated: (links) => hasDuplicates(links.map(getLinkKey)),
+    getScopeId: (link) => link.fromId,
     message: 'These two entries are already linked',
   },
   relationships: {
     isViolated: hasRepeatedRelationship,
+    getScopeId: ({ sourceCharacterId, targetCharacterId }) =>
+      sourceCharacterId < targetCharacterId ? sourceCharacterId : targetCharacterId,
     message:
       'These two already have this relationship. Use another label, or years that don’t overlap.',
   },
@@ -85,8 +90,31 @@ const COLLECTION_RULES: {
 /** Returns the user's message for the rule that `records` violate as a whole, or null. */
 export function findCollectionViolation<Name extends CollectionName>(
   collectionName: Name,
-  records: WorldCollections[Name],
+  records: readonly RecordByCollection[Name][],
 ): string | null {
   const rule = COLLECTION_RULES[collectionName];
   return rule?.isViolated(records) ? rule.message : null;
+}
+
+/** Divides `records` into groups that `findCollectionViolation` can check separately. */
+export function groupByRuleScope<Name extends CollectionName>(
+  collectionName: Name,
+  records: readonly RecordByCollection[Name][],
+): (readonly RecordByCollection[Name][])[] {
+  const getScopeId = COLLECTION_RULES[collectionName]?.getScopeId;
+  return getScopeId ? [...groupBy(records, getScopeId).values()] : [records];
+}
+
+/** Returns the `records` that share a scope with one of `changedRecords`. */
+export function filterByRuleScope<Name extends CollectionName>(
+  collectionName: Name,
+  records: readonly RecordByCollection[Name][],
+  changedRecords: readonly RecordByCollection[Name][],
+): readonly RecordByCollection[Name][] {
+  const getScopeId = COLLECTION_RULES[collectionName]?.getScopeId;
+  if (!getScopeId) {
+    return records;
+  }
+  const scopeIds = new Set(changedRecords.map(getScopeId));
+  return records.filter((record) => scopeIds.has(getScopeId(record)));
 }

@@ -1,11 +1,9 @@
-import type * as z from 'zod';
-
 import { RuleViolationError } from '../errors';
-import { findCollectionViolation } from '../integrity/collectionRules';
+import { filterByRuleScope, findCollectionViolation } from '../integrity/collectionRules';
 import { hasValidReferences } from '../integrity/references';
+import { getCollectionSchema } from '../schemas/compiledSchemas';
 import type { EntryType } from '../schemas/entrySchemas';
 import {
-  collectionsSchema,
   type CollectionName,
   type RecordByCollection,
   type World,
@@ -16,9 +14,6 @@ import { parseOrReject } from './mutation';
 type KeyedCollectionName = Exclude<CollectionName, 'trashRecords'>;
 /** No strong reference points at the records of these collections, so removal needs no cascade. */
 type LeafCollectionName = Exclude<CollectionName, `${EntryType}s` | 'maps'>;
-
-const COLLECTION_SCHEMAS: { [Name in CollectionName]: z.ZodType<RecordByCollection[Name][]> } =
-  collectionsSchema.shape;
 
 function getRecordKey(record: RecordByCollection[KeyedCollectionName]): string {
   return 'id' in record ? record.id : record.characterId;
@@ -44,7 +39,7 @@ export function putRecords<Name extends KeyedCollectionName>(
     return world;
   }
   const validRecords = parseOrReject<RecordByCollection[Name][]>(
-    COLLECTION_SCHEMAS[collectionName],
+    getCollectionSchema(collectionName),
     records,
   );
   const pendingRecords = new Map(validRecords.map((record) => [getRecordKey(record), record]));
@@ -70,7 +65,7 @@ export function putRecords<Name extends KeyedCollectionName>(
   }
   const violation = findCollectionViolation(
     collectionName,
-    getRecords(updatedWorld, collectionName),
+    filterByRuleScope(collectionName, mergedRecords, validRecords),
   );
   if (violation !== null) {
     throw new RuleViolationError(violation);

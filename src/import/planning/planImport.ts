@@ -1,5 +1,3 @@
-import type * as z from 'zod';
-
 import { arrangeChart } from '../../domain/chart/arrangeChart';
 import {
   createYieldPoint,
@@ -9,9 +7,10 @@ import {
 } from '../../domain/longTask';
 import { bindMentions } from '../../domain/mentions/mentionBindings';
 import { parseOrReject, type MutationContext } from '../../domain/mutations/mutation';
+import { getCollectionSchema } from '../../domain/schemas/compiledSchemas';
 import type { ChartPosition } from '../../domain/schemas/connectionSchemas';
 import type { Entry } from '../../domain/schemas/entrySchemas';
-import { collectionsSchema, type World } from '../../domain/schemas/worldSchemas';
+import type { World } from '../../domain/schemas/worldSchemas';
 import { MAX_ARRANGED_CHARACTER_COUNT } from '../importLimits';
 import type { Mapping } from '../mapping/mapping';
 import { applyImport } from './applyImport';
@@ -55,7 +54,7 @@ async function validateRecords(records: ImportedRecords, yieldPoint: YieldPoint)
   const totalCount = IMPORTED_COLLECTION_NAMES.reduce((sum, name) => sum + records[name].length, 0);
   let validCount = 0;
   for (const name of IMPORTED_COLLECTION_NAMES) {
-    const collectionSchema: z.ZodType = collectionsSchema.shape[name];
+    const collectionSchema = getCollectionSchema(name);
     for (const record of records[name]) {
       parseOrReject(collectionSchema, [record]);
       validCount += 1;

@@ -1,13 +1,15 @@
 import * as z from 'zod';
 
 import { InvalidWorldError, NewerVersionError } from '../../domain/errors';
+import type { YieldPoint } from '../../domain/longTask';
 import {
   COLLECTION_NAMES,
   collectionsSchema,
   type CollectionName,
   type World,
 } from '../../domain/schemas/worldSchemas';
-import { assertSupportedVersion, parseWorldDocument } from '../../domain/worldDocument';
+import { runStepsInSlices } from '../../domain/steps';
+import { assertSupportedVersion, parseWorldDocumentInSteps } from '../../domain/worldDocument';
 import type { Services } from '../../services/services';
 import { getRootKey } from '../storageLayout';
 import type { LoadFailure } from '../worldRepositoryTypes';
@@ -17,6 +19,14 @@ import type { RecordGroups, StoredWorld } from './storedWorld';
 export type StoredWorldResult =
   { status: 'loaded'; storedWorld: StoredWorld } | { status: LoadFailure };
 type JsonObject = Record<string, unknown>;
+type SegmentReader = (segmentKey: string) => Promise<string | null>;
+
+interface UnparsedSegment {
+  key: string;
+  value: JsonObject;
+}
+
+const CONCURRENT_READ_COUNT = 8;
 
 const segmentSchema = z.looseObject({});
 const rootSchema = z.looseObject({ segmentKeys: z.array(z.string()) });
@@ -51,27 +61,45 @@ function createRecordCursor(world: World): (value: JsonObject) => RecordGroups {
   };
 }
 
-/** Merges a root with its segments and validates the result. Rejects if any part is invalid. */
+async function readSegments(
+  segmentKeys: readonly string[],
+  readSegmentText: SegmentReader,
+  yieldPoint: YieldPoint,
+): Promise<UnparsedSegment[]> {
+  async function readSegment(key: string): Promise<UnparsedSegment> {
+    const segmentText = await readSegmentText(key);
+    if (segmentText === null) {
+      throw new InvalidWorldError(`segment ${key} is missing`);
+    }
+    return { key, value: segmentSchema.parse(JSON.parse(segmentText)) };
+  }
+
+  const segments: UnparsedSegment[] = [];
+  while (segments.length < segmentKeys.length) {
+    const keys = segmentKeys.slice(segments.length, segments.length + CONCURRENT_READ_COUNT);
+    segments.push(...(await Promise.all(keys.map(readSegment))));
+    await yieldPoint(segments.length / segmentKeys.length);
+  }
+  return segments;
+}
+
+/**
+ * Merges a root with its segments and validates the result. Rejects if any part is invalid. Without
+ * `yieldPoint`, validation runs in one block, which finishes sooner.
+ */
 export async function parseStoredWorld(
   worldId: string,
   rootText: string,
-  readSegmentText: (segmentKey: string) => Promise<string | null>,
+  readSegmentText: SegmentReader,
+  yieldPoint: YieldPoint = async () => {},
 ): Promise<StoredWorld> {
   const rootJson: unknown = JSON.parse(rootText);
   assertSupportedVersion(rootJson);
   const root = rootSchema.parse(rootJson);
-  const segments = await Promise.all(
-    root.segmentKeys.map(async (key) => {
-      const segmentText = await readSegmentText(key);
-      if (segmentText === null) {
-        throw new InvalidWorldError(`segment ${key} is missing`);
-      }
-      return { key, value: segmentSchema.parse(JSON.parse(segmentText)) };
-    }),
-  );
+  const segments = await readSegments(root.segmentKeys, readSegmentText, yieldPoint);
 
-  const collections = mergeCollections([...segments.map(({ value }) => value), root]);
-  const world = parseWorldDocument({ ...root, ...collections });
+  const document = { ...root, ...mergeCollections([...segments.map(({ value }) => value), root]) };
+  const world = await runStepsInSlices(parseWorldDocumentInSteps(document), yieldPoint);
   if (world.id !== worldId) {
     throw new InvalidWorldError(`world.id ${world.id} differs from worldId ${worldId}`);
   }

@@ -1,3 +1,4 @@
+import { createYieldPoint } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { Services } from '../../services/services';
 import { parseStoredWorld } from '../segments/readWorld';
@@ -10,10 +11,14 @@ export async function readSnapshot(
   { documentFiles }: Services,
   worldId: string,
   snapshotId: string,
+  yieldPoint = createYieldPoint(),
 ): Promise<World> {
   const { rootText } = await readManifest(documentFiles, worldId, snapshotId);
-  const { world } = await parseStoredWorld(worldId, rootText, (segmentKey) =>
-    documentFiles.readText(getSegmentPath(worldId, segmentKey)),
+  const { world } = await parseStoredWorld(
+    worldId,
+    rootText,
+    (segmentKey) => documentFiles.readText(getSegmentPath(worldId, segmentKey)),
+    yieldPoint,
   );
   return world;
 }

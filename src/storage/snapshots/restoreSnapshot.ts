@@ -1,6 +1,7 @@
-import { copyWorld } from '../../domain/copyWorld';
-import { createYieldPoint } from '../../domain/longTask';
+import { copyWorldInSteps } from '../../domain/copyWorld';
+import { createYieldPoint, limitToPhase } from '../../domain/longTask';
 import { updateWorldDetails } from '../../domain/mutations/worldMutations';
+import { runStepsInSlices } from '../../domain/steps';
 import type { Services } from '../../services/services';
 import { insertWorld } from '../pendingOperations';
 import { readWorld } from '../segments/readWorld';
@@ -14,6 +15,9 @@ import {
 } from '../storageLayout';
 import type { SnapshotCopyOptions } from '../worldRepositoryTypes';
 import { readSnapshot } from './readSnapshots';
+
+const READ_PHASE = { start: 0, end: 0.3 };
+const IMAGE_PHASE = { start: 0.3, end: 1 };
 
 /** Copies each value of `worldId` that the key-value store can still read into a file. */
 async function preserveDamagedValues(services: Services, worldId: string): Promise<void> {
@@ -54,18 +58,27 @@ export async function copySnapshot(
   { name, control }: SnapshotCopyOptions,
 ): Promise<StoredWorld> {
   const files = services.documentFiles;
-  const source = await readSnapshot(services, worldId, snapshotId);
-  const { world, imagePathMapping } = copyWorld(source, services.createId);
+  const yieldPoint = createYieldPoint(control);
+  const source = await readSnapshot(
+    services,
+    worldId,
+    snapshotId,
+    limitToPhase(yieldPoint, READ_PHASE),
+  );
+  const { world, imagePathMapping } = await runStepsInSlices(
+    copyWorldInSteps(source, services.createId),
+    yieldPoint,
+  );
 
   async function copyImages(): Promise<void> {
-    const yieldPoint = createYieldPoint(control);
+    const imageYieldPoint = limitToPhase(yieldPoint, IMAGE_PHASE);
     let copiedCount = 0;
     for (const [sourcePath, targetPath] of imagePathMapping) {
       if ((await files.getSize(sourcePath)) !== null) {
         await files.copyFromUri(files.getUri(sourcePath), targetPath);
       }
       copiedCount += 1;
-      await yieldPoint(copiedCount / imagePathMapping.size);
+      await imageYieldPoint(copiedCount / imagePathMapping.size);
     }
   }
 

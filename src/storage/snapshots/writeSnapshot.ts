@@ -1,7 +1,8 @@
-import { listIntegrityChecks } from '../../domain/integrity/assertWorldIntegrity';
+import { assertWorldIntegrityInSteps } from '../../domain/integrity/assertWorldIntegrity';
 import { createYieldPoint } from '../../domain/longTask';
 import { EMPTY_COLLECTIONS } from '../../domain/mutations/worldMutations';
-import { collectionsSchema } from '../../domain/schemas/worldSchemas';
+import { runStepsInSlices } from '../../domain/steps';
+import { parseCollections } from '../../domain/worldDocument';
 import type { FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
 import { parseRootHeader } from '../segments/rootHeader';
@@ -32,7 +33,7 @@ async function ensureSegmentFile(
     return validatedSize;
   }
   const segmentText = JSON.stringify({ ...EMPTY_COLLECTIONS, ...segment.records });
-  collectionsSchema.parse(JSON.parse(segmentText));
+  parseCollections(segmentText);
   await writeVerifiedFile(files, path, segmentText);
   const size = await files.getSize(path);
   if (size === null) {
@@ -70,11 +71,8 @@ export async function writeSnapshot(services: Services, storedWorld: StoredWorld
   }
 
   parseRootHeader(rootText);
-  collectionsSchema.parse(JSON.parse(rootText));
-  for (const runCheck of listIntegrityChecks(world)) {
-    await yieldPoint();
-    runCheck();
-  }
+  parseCollections(rootText);
+  await runStepsInSlices(assertWorldIntegrityInSteps(world), yieldPoint);
 
   const name = createSnapshotName((newestName?.sequenceNumber ?? 0) + 1, services.getTime());
   await writeVerifiedFile(files, getManifestPath(world.id, name.id), JSON.stringify(manifest));

@@ -1,0 +1,28 @@
+import { createYieldPoint, TaskCancelledError } from './longTask';
+import { mapInSteps, runSteps, runStepsInSlices } from './steps';
+
+const VALUES = Array.from({ length: 1_001 }, (_, index) => index);
+
+describe('runSteps', () => {
+  it('returns the result of all steps', () => {
+    expect(runSteps(mapInSteps(VALUES, String))).toEqual(VALUES.map(String));
+  });
+});
+
+describe('runStepsInSlices', () => {
+  it('returns the result of all steps', async () => {
+    const result = await runStepsInSlices(mapInSteps(VALUES, String), createYieldPoint());
+
+    expect(result).toEqual(VALUES.map(String));
+  });
+
+  it('skips the remaining steps after a cancellation', async () => {
+    const visitedValues: number[] = [];
+    const steps = mapInSteps(VALUES, (value) => visitedValues.push(value));
+    const yieldPoint = createYieldPoint({ isCancelled: () => true, reportProgress() {} });
+
+    await expect(runStepsInSlices(steps, yieldPoint)).rejects.toThrow(TaskCancelledError);
+
+    expect(visitedValues.length).toBeLessThan(VALUES.length);
+  });
+});
