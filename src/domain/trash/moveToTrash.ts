@@ -1,6 +1,13 @@
 import { putEntries } from '../mutations/entryMutations';
 import { removeRecordsWithoutCascade } from '../mutations/recordMutations';
-import { listEntries } from '../queries/entryQueries';
+import {
+  listIncomingLinks,
+  listMemberships,
+  listOutgoingLinks,
+  listRelationships,
+} from '../queries/connectionQueries';
+import { findEntry, listEntries } from '../queries/entryQueries';
+import type { Link } from '../schemas/connectionSchemas';
 import type { Entry } from '../schemas/entrySchemas';
 import type { TrashRecord } from '../schemas/trashSchemas';
 import { COLLECTION_NAMES, type World } from '../schemas/worldSchemas';
@@ -46,13 +53,30 @@ function clearOptionalReferences(world: World, ids: ReadonlySet<string>): World 
   return putClearedReferences(putEntries(world, changedEntries), references);
 }
 
-function listTrashCandidates(world: World, deletedAt: number): TrashRecord[] {
+function listLinks(world: World, entryId: string): Link[] {
+  return [...listOutgoingLinks(world, entryId), ...listIncomingLinks(world, entryId)];
+}
+
+/** Returns a superset of the records that require one of `ids`, without duplicates. */
+function listTrashCandidates(
+  world: World,
+  ids: ReadonlySet<string>,
+  deletedAt: number,
+): TrashRecord[] {
+  function collectRecords<Value>(listRecords: (world: World, id: string) => Value[]): Value[] {
+    return [...new Set([...ids].flatMap((id) => listRecords(world, id)))];
+  }
+
+  const entries = [...ids].flatMap((id) => findEntry(world, id) ?? []);
   return [
-    ...listEntries(world).map((record) => ({ kind: 'entry' as const, record, deletedAt })),
+    ...entries.map((record) => ({ kind: 'entry' as const, record, deletedAt })),
     ...world.maps.map((record) => ({ kind: 'map' as const, record, deletedAt })),
-    ...world.memberships.map((record) => ({ kind: 'membership' as const, record })),
-    ...world.links.map((record) => ({ kind: 'link' as const, record })),
-    ...world.relationships.map((record) => ({ kind: 'relationship' as const, record })),
+    ...collectRecords(listMemberships).map((record) => ({ kind: 'membership' as const, record })),
+    ...collectRecords(listLinks).map((record) => ({ kind: 'link' as const, record })),
+    ...collectRecords(listRelationships).map((record) => ({
+      kind: 'relationship' as const,
+      record,
+    })),
     ...world.chartPositions.map((record) => ({ kind: 'chartPosition' as const, record })),
     ...world.pins.map((record) => ({ kind: 'pin' as const, record })),
   ];
@@ -63,7 +87,7 @@ export function moveToTrash(world: World, subjectIds: readonly string[], deleted
   const ids = new Set(subjectIds);
   let updatedWorld = clearOptionalReferences(world, ids);
 
-  const trashRecords = listTrashCandidates(updatedWorld, deletedAt).filter((candidate) =>
+  const trashRecords = listTrashCandidates(updatedWorld, ids, deletedAt).filter((candidate) =>
     requiresAnyId(candidate, ids),
   );
   if (trashRecords.length === 0) {
