@@ -1,4 +1,5 @@
-import { compareByName } from './nameOrder';
+import { compareByName, sortByNameInSteps } from './nameOrder';
+import { runSteps } from './steps';
 
 function sortNames(names: string[]): string[] {
   return names
@@ -23,5 +24,14 @@ describe('compareByName', () => {
 
   it('ignores case', () => {
     expect(sortNames(['Zed', 'de Witt'])).toEqual(['de Witt', 'Zed']);
+  });
+});
+
+describe('sortByNameInSteps', () => {
+  it('has the order of compareByName', () => {
+    const names = ['Éowyn', 'Earl 10', 'eowyn', '𠮷田', 'Earl 2', 'Eowyn', 'Иван', 'Earl 2', 'ｱﾘｽ'];
+    const records = names.map((name, index) => ({ name, index }));
+
+    expect(runSteps(sortByNameInSteps(records))).toEqual([...records].sort(compareByName));
   });
 });

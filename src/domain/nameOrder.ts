@@ -1,4 +1,6 @@
+import { groupBy } from './groupBy';
 import { memoizeByReference } from './memoize';
+import { visitChunks, type Steps } from './steps';
 import { compareText, foldText } from './text';
 
 const PADDED_NUMBER_LENGTH = 12;
@@ -17,4 +19,23 @@ export function compareByName(first: NamedRecord, second: NamedRecord): number {
     compareText(getNameSortKey(first), getNameSortKey(second)) ||
     compareText(first.name, second.name)
   );
+}
+
+/** Has the order of `compareByName`, but is faster: the sort of the keys calls no comparator. */
+export function* sortByNameInSteps<Value extends NamedRecord>(
+  records: readonly Value[],
+): Steps<readonly Value[]> {
+  yield* visitChunks(records, (chunk) => chunk.forEach(getNameSortKey));
+  const recordsByKey = groupBy(records, getNameSortKey);
+  yield;
+  const sortedRecords: Value[] = [];
+  yield* visitChunks([...recordsByKey.keys()].sort(), (keys) => {
+    for (const key of keys) {
+      recordsByKey
+        .get(key)
+        ?.sort(compareByName)
+        .forEach((record) => sortedRecords.push(record));
+    }
+  });
+  return sortedRecords;
 }

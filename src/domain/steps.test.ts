@@ -1,5 +1,5 @@
 import { createYieldPoint, TaskCancelledError } from './longTask';
-import { mapInSteps, runSteps, runStepsInSlices } from './steps';
+import { mapInSteps, memoizeSteps, runSteps, runStepsInSlices, type Steps } from './steps';
 
 const VALUES = Array.from({ length: 1_001 }, (_, index) => index);
 
@@ -24,5 +24,24 @@ describe('runStepsInSlices', () => {
     await expect(runStepsInSlices(steps, yieldPoint)).rejects.toThrow(TaskCancelledError);
 
     expect(visitedValues.length).toBeLessThan(VALUES.length);
+  });
+});
+
+describe('memoizeSteps', () => {
+  function formatInSteps(values: readonly number[]): Steps<string[]> {
+    return mapInSteps(values, String);
+  }
+
+  it('returns the same result for the same source', () => {
+    const formatOnce = memoizeSteps(formatInSteps);
+
+    expect(runSteps(formatOnce(VALUES))).toBe(runSteps(formatOnce(VALUES)));
+  });
+
+  it('returns a complete result while another run is unfinished', () => {
+    const formatOnce = memoizeSteps(formatInSteps);
+    formatOnce(VALUES).next();
+
+    expect(runSteps(formatOnce(VALUES))).toEqual(VALUES.map(String));
   });
 });

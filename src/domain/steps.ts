@@ -47,3 +47,15 @@ export function* mapInSteps<Value, Result>(
   yield* visitChunks(values, (chunk) => results.push(...chunk.map(mapValue)));
   return results;
 }
+
+/** Like `memoizeByReference`, for steps. A run that is abandoned caches nothing. */
+export function memoizeSteps<Source extends object, Result extends object>(
+  computeInSteps: (source: Source) => Steps<Result>,
+): (source: Source) => Steps<Result> {
+  const cache = new WeakMap<Source, Result>();
+  return function* (source) {
+    const result = cache.get(source) ?? (yield* computeInSteps(source));
+    cache.set(source, result);
+    return result;
+  };
+}

@@ -1,40 +1,29 @@
 import { ENTRY_TYPES } from './entryTypes';
 import type { YieldPoint } from './longTask';
-import { listMentioningEntries } from './mentions/mentionedIn';
-import {
-  listIncomingLinks,
-  listMemberships,
-  listOutgoingLinks,
-  listRelationships,
-} from './queries/connectionQueries';
+import { indexMentionsInSteps } from './mentions/mentionedIn';
+import { indexConnectionsInSteps } from './queries/connectionQueries';
 import { listEntries, listEntriesOfType } from './queries/entryQueries';
-import { listEntriesAtLocation } from './queries/locationQueries';
-import { listEntryPins } from './queries/mapQueries';
+import { indexLocationIdsInSteps } from './queries/locationQueries';
+import { indexPinsInSteps } from './queries/mapQueries';
 import type { World } from './schemas/worldSchemas';
-import { sortEntriesByName } from './search/searchEntries';
+import { sortEntriesInSteps } from './search/searchEntries';
 import { warmSearchKeys } from './search/searchKeys';
+import { runStepsInSlices, type Steps } from './steps';
 
-/** Each of these builds its index on the first call, whichever id it receives. */
-const INDEXED_QUERIES = [
-  listMemberships,
-  listOutgoingLinks,
-  listIncomingLinks,
-  listRelationships,
-  listEntryPins,
-  listEntriesAtLocation,
-  listMentioningEntries,
-];
+function* indexWorldInSteps(world: World): Steps {
+  for (const type of ENTRY_TYPES) {
+    const entries = listEntriesOfType(world, type);
+    yield* sortEntriesInSteps(entries);
+    yield* indexLocationIdsInSteps(entries);
+    yield* indexMentionsInSteps(entries);
+  }
+  yield* indexConnectionsInSteps(world);
+  yield* indexPinsInSteps(world.pins);
+  yield* sortEntriesInSteps(listEntries(world));
+}
 
 /** Fills the caches that the lists, the detail screen and search read, in time slices. */
 export async function warmWorldIndexes(world: World, yieldPoint: YieldPoint): Promise<void> {
-  for (const type of ENTRY_TYPES) {
-    sortEntriesByName(listEntriesOfType(world, type));
-    await yieldPoint();
-  }
-  for (const runQuery of INDEXED_QUERIES) {
-    runQuery(world, '');
-    await yieldPoint();
-  }
+  await runStepsInSlices(indexWorldInSteps(world), yieldPoint);
   await warmSearchKeys(listEntries(world), yieldPoint);
-  sortEntriesByName(listEntries(world));
 }

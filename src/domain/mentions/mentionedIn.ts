@@ -7,14 +7,16 @@ import { listEntriesOfType } from '../queries/entryQueries';
 import type { Entry } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 
-const lookUpMentioningEntries = createIdLookup((entry: Entry) =>
+const mentioningEntryLookup = createIdLookup((entry: Entry) =>
   entry.mentions.map((mention) => mention.entryId),
 );
+
+export const indexMentionsInSteps = mentioningEntryLookup.indexInSteps;
 
 /** Returns the other entries whose notes mention `targetId`, by name. */
 export function listMentioningEntries(world: World, targetId: string): Entry[] {
   return ENTRY_TYPES.flatMap((type) =>
-    lookUpMentioningEntries(listEntriesOfType(world, type), targetId),
+    mentioningEntryLookup.listRecords(listEntriesOfType(world, type), targetId),
   )
     .filter((entry) => entry.id !== targetId)
     .sort(compareByName);

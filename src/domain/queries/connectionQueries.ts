@@ -1,31 +1,39 @@
 import type { Link, Membership, Relationship } from '../schemas/connectionSchemas';
 import type { World } from '../schemas/worldSchemas';
+import type { Steps } from '../steps';
 import { createIdLookup } from './createIdLookup';
 
-const lookUpMemberships = createIdLookup((membership: Membership) => [
+const membershipLookup = createIdLookup((membership: Membership) => [
   membership.characterId,
   membership.organisationId,
 ]);
-const lookUpOutgoingLinks = createIdLookup((link: Link) => [link.fromId]);
-const lookUpIncomingLinks = createIdLookup((link: Link) => [link.toId]);
-const lookUpRelationships = createIdLookup((relationship: Relationship) => [
+const outgoingLinkLookup = createIdLookup((link: Link) => [link.fromId]);
+const incomingLinkLookup = createIdLookup((link: Link) => [link.toId]);
+const relationshipLookup = createIdLookup((relationship: Relationship) => [
   relationship.sourceCharacterId,
   relationship.targetCharacterId,
 ]);
 
+export function* indexConnectionsInSteps(world: World): Steps {
+  yield* membershipLookup.indexInSteps(world.memberships);
+  yield* outgoingLinkLookup.indexInSteps(world.links);
+  yield* incomingLinkLookup.indexInSteps(world.links);
+  yield* relationshipLookup.indexInSteps(world.relationships);
+}
+
 /** Returns the memberships in which `entryId` is the character or the organisation. */
 export function listMemberships(world: World, entryId: string): Membership[] {
-  return lookUpMemberships(world.memberships, entryId);
+  return membershipLookup.listRecords(world.memberships, entryId);
 }
 
 export function listOutgoingLinks(world: World, entryId: string): Link[] {
-  return lookUpOutgoingLinks(world.links, entryId);
+  return outgoingLinkLookup.listRecords(world.links, entryId);
 }
 
 export function listIncomingLinks(world: World, entryId: string): Link[] {
-  return lookUpIncomingLinks(world.links, entryId);
+  return incomingLinkLookup.listRecords(world.links, entryId);
 }
 
 export function listRelationships(world: World, characterId: string): Relationship[] {
-  return lookUpRelationships(world.relationships, characterId);
+  return relationshipLookup.listRecords(world.relationships, characterId);
 }

@@ -1,15 +1,20 @@
-import { memoizeByReference } from '../memoize';
+import { memoizeSteps, runSteps, visitChunks, type Steps } from '../steps';
 
-/**
- * Returns a function that lists the records of a collection for which `listIds` includes an id.
- * It indexes each collection once, so a lookup for every entry of a world takes linear time.
- */
+interface IdLookup<Value> {
+  /** Returns the `records` for which `listIds` includes `id`. */
+  listRecords: (records: readonly Value[], id: string) => Value[];
+  /** Builds in advance the index that the first `listRecords` would build in one block. */
+  indexInSteps: (records: readonly Value[]) => Steps<unknown>;
+}
+
+/** A lookup indexes each collection once, so calling it for every entry takes linear time. */
 export function createIdLookup<Value>(
   listIds: (record: Value) => readonly string[],
-): (records: readonly Value[], id: string) => Value[] {
-  const indexRecords = memoizeByReference((records: readonly Value[]) => {
+): IdLookup<Value> {
+  const indexInSteps = memoizeSteps(function* (records: readonly Value[]) {
     const recordsById = new Map<string, Value[]>();
-    for (const record of records) {
+
+    function addRecord(record: Value): void {
       for (const id of listIds(record)) {
         const group = recordsById.get(id);
         if (!group) {
@@ -19,7 +24,12 @@ export function createIdLookup<Value>(
         }
       }
     }
+
+    yield* visitChunks(records, (chunk) => chunk.forEach(addRecord));
     return recordsById;
   });
-  return (records, id) => [...(indexRecords(records).get(id) ?? [])];
+  return {
+    listRecords: (records, id) => [...(runSteps(indexInSteps(records)).get(id) ?? [])],
+    indexInSteps,
+  };
 }

@@ -4,9 +4,11 @@ import type { World } from '../schemas/worldSchemas';
 import { createIdLookup } from './createIdLookup';
 import { getEntry, listEntriesOfType } from './entryQueries';
 
-const lookUpContainedEntries = createIdLookup(({ locationId }: Entry) =>
+const containedEntryLookup = createIdLookup(({ locationId }: Entry) =>
   locationId === null ? [] : [locationId],
 );
+
+export const indexLocationIdsInSteps = containedEntryLookup.indexInSteps;
 
 /** Returns the locations that contain `entry`, outermost first. */
 export function listAncestorLocations(world: World, entry: Entry): WorldLocation[] {
@@ -23,6 +25,6 @@ export function listAncestorLocations(world: World, entry: Entry): WorldLocation
 /** Returns the entries directly inside `locationId`, including child locations. */
 export function listEntriesAtLocation(world: World, locationId: string): Entry[] {
   return ENTRY_TYPES.flatMap((type) =>
-    lookUpContainedEntries(listEntriesOfType(world, type), locationId),
+    containedEntryLookup.listRecords(listEntriesOfType(world, type), locationId),
   );
 }

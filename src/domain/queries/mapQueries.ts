@@ -2,7 +2,9 @@ import type { Pin, WorldMap } from '../schemas/mapSchemas';
 import type { World } from '../schemas/worldSchemas';
 import { createIdLookup } from './createIdLookup';
 
-const lookUpEntryPins = createIdLookup((pin: Pin) => [pin.entityId]);
+const entryPinLookup = createIdLookup((pin: Pin) => [pin.entityId]);
+
+export const indexPinsInSteps = entryPinLookup.indexInSteps;
 
 export function findMap(world: World, mapId: string): WorldMap | undefined {
   return world.maps.find((map) => map.id === mapId);
@@ -13,5 +15,5 @@ export function listMapPins(world: World, mapId: string): Pin[] {
 }
 
 export function listEntryPins(world: World, entryId: string): Pin[] {
-  return lookUpEntryPins(world.pins, entryId);
+  return entryPinLookup.listRecords(world.pins, entryId);
 }

@@ -84,6 +84,24 @@ describe('searchEntries', () => {
   });
 });
 
+describe('searchEntries after an earlier search', () => {
+  it.each([
+    ['extends it', 'ma', 'mar'],
+    ['adds a word', 'mar', 'mar v'],
+    ['shortens it', 'maren', 'mar'],
+    ['replaces it', 'maren', 'omar'],
+  ])('equals a first search if the query %s', (_title, earlierQuery, query) => {
+    const entries = ['Omar Vey', 'Maren Voss', 'Mar', 'Alma'].map((name) =>
+      buildCharacter({ name }),
+    );
+    searchEntries(entries, earlierQuery);
+
+    const matches = searchEntries(entries, query);
+
+    expect(matches).toEqual(searchEntries([...entries], query));
+  });
+});
+
 describe('warmSearchKeys', () => {
   it('reaches a yield point after each batch of entries', async () => {
     const yieldPoint = jest.fn(() => Promise.resolve());

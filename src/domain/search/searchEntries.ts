@@ -1,6 +1,7 @@
 import { memoizeByReference } from '../memoize';
-import { compareByName } from '../nameOrder';
+import { sortByNameInSteps } from '../nameOrder';
 import type { Entry } from '../schemas/entrySchemas';
+import { memoizeSteps, runSteps } from '../steps';
 import { getSearchKey, splitQuery, type SearchKey } from './searchKeys';
 
 /** From the best match to the worst. */
@@ -17,10 +18,17 @@ const MATCH_KINDS = [
 
 type MatchKind = (typeof MATCH_KINDS)[number];
 
-export const sortEntriesByName = memoizeByReference(
-  <Value extends Entry>(entries: readonly Value[]): readonly Value[] =>
-    [...entries].sort(compareByName),
-);
+export const sortEntriesInSteps = memoizeSteps(sortByNameInSteps);
+
+function sortEntriesByName<Value extends Entry>(entries: readonly Value[]): readonly Value[] {
+  return runSteps(sortEntriesInSteps(entries));
+}
+
+/** The latest search of a list. A query that extends `foldedQuery` can match only its `matches`. */
+const getLastSearch = memoizeByReference(<Value extends Entry>(entries: readonly Value[]) => ({
+  foldedQuery: '',
+  matches: sortEntriesByName(entries),
+}));
 
 function classifyNameMatch(name: string, words: readonly string[], firstIndex: number): MatchKind {
   if (firstIndex === 0) {
@@ -67,13 +75,22 @@ export function searchEntries<Value extends Entry>(
   if (words.length === 0) {
     return sortedEntries;
   }
+  const foldedQuery = words.join(' ');
+  const lastSearch = getLastSearch(entries);
+  const candidates = foldedQuery.startsWith(lastSearch.foldedQuery)
+    ? lastSearch.matches
+    : sortedEntries;
+
   const matchesByKind = new Map<MatchKind, Value[]>(MATCH_KINDS.map((kind) => [kind, []]));
-  for (const entry of sortedEntries) {
+  const matches: Value[] = [];
+  candidates.forEach((entry) => {
     const kind = classifyMatch(getSearchKey(entry), words);
     if (kind !== null) {
       matchesByKind.get(kind)?.push(entry);
+      matches.push(entry);
     }
-  }
+  });
+  Object.assign(lastSearch, { foldedQuery, matches });
   return [...matchesByKind.values()].flat();
 }
 
