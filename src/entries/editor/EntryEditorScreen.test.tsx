@@ -26,6 +26,16 @@ async function startCharacter(world = buildWorld()): Promise<FakeServices> {
   return services;
 }
 
+async function startMembership(organisation = buildOrganisation()): Promise<FakeServices> {
+  const services = await startCharacter(buildWorld({ organisations: [organisation] }));
+  const rowName = new RegExp(`^${organisation.name}`);
+  await pressControl('Join');
+  await pressControl(rowName, 'checkbox');
+  await pressControl('Done');
+  await pressControl(rowName);
+  return services;
+}
+
 async function saveForm(services: FakeServices): Promise<World> {
   await pressControl('Save');
   return readStoredWorld(services, TEST_WORLD_ID);
@@ -82,18 +92,23 @@ describe('EntryEditorScreen', () => {
   });
 
   it('saves a membership despite the warning about its years', async () => {
-    const organisations = [buildOrganisation({ startYear: 100 })];
-    const services = await startCharacter(buildWorld({ organisations }));
-    await pressControl('Join');
-    await pressControl(/^Lantern Guild/, 'checkbox');
-    await pressControl('Done');
+    const services = await startMembership(buildOrganisation({ startYear: 100 }));
 
-    await pressControl(/^Lantern Guild/);
     await enterText('Join year', '90');
     await pressControl('Done');
 
     expect(await screen.findByRole('status', { name: /90 is outside/ })).toBeOnTheScreen();
     expect((await saveForm(services)).memberships).toMatchObject([{ fromYear: 90 }]);
+  });
+
+  it('does not save a role that was discarded', async () => {
+    const services = await startMembership();
+    await enterText('Role', 'Spy');
+
+    await pressControl('Cancel');
+    await pressControl('Discard');
+
+    expect((await saveForm(services)).memberships).toMatchObject([{ role: '' }]);
   });
 
   it('binds a mention to the chosen one of two entries with equal names', async () => {
@@ -110,6 +125,17 @@ describe('EntryEditorScreen', () => {
         mentions: [{ label: 'Ren', entryId: younger.id }],
       }),
     );
+  });
+
+  it('creates a location from the picker without leaving the form', async () => {
+    const services = await startCharacter();
+    await pressControl('Choose location');
+    await enterText('Search by name', 'Saltgate');
+
+    await pressControl('Create “Saltgate”');
+
+    const { characters, locations } = await saveForm(services);
+    expect(locations).toMatchObject([{ id: characters[0]?.locationId, name: 'Saltgate' }]);
   });
 
   it('refuses to put a location inside its own child', async () => {

@@ -1,22 +1,20 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
-import { Text } from 'react-native';
 
 import { listWorldTags } from '../../domain/tags/tagQueries';
 import { foldText, formatCount } from '../../domain/text';
 import { CardFan } from '../../shared/components/CardFan';
 import { EmptyState } from '../../shared/components/EmptyState';
+import { NoMatches } from '../../shared/entries/NoMatches';
 import { SearchField } from '../../shared/forms/SearchField';
 import { PageBlock } from '../../shared/layout/PageBlock';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { VirtualList } from '../../shared/layout/VirtualList';
 import { useWorld } from '../../shared/state/useWorld';
-import { useTheme } from '../../shared/theme/useTheme';
 import { TagRow } from './TagRow';
 
 export function TagsScreen(): ReactElement {
-  const { tw } = useTheme();
   const tags = listWorldTags(useWorld());
   const [query, setQuery] = useState('');
   const foldedQuery = foldText(query.trim());
@@ -55,9 +53,7 @@ export function TagsScreen(): ReactElement {
         scrollResetKey={foldedQuery}
         keyExtractor={(tag) => tag.name}
         renderItem={({ item: tag }) => <TagRow tag={tag} />}
-        ListEmptyComponent={
-          <Text style={tw`type-secondary px-4 py-6 text-center`}>No tag matches your search.</Text>
-        }
+        ListEmptyComponent={<NoMatches />}
       />
     </Screen>
   );

@@ -1,26 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import { addNamedEntry } from '../../domain/mutations/addNamedEntry';
-import { getEntry, listEntries, listEntriesOfType } from '../../domain/queries/entryQueries';
+import { listEntries, listEntriesOfType } from '../../domain/queries/entryQueries';
 import type { Entry, EntryByType, EntryType } from '../../domain/schemas/entrySchemas';
 import { isNameMatch } from '../../domain/search/searchEntries';
 import { Button } from '../components/Button';
 import { LoadingState } from '../components/LoadingState';
 import { SearchField } from '../forms/SearchField';
-import { useAsyncAction } from '../hooks/useAsyncAction';
 import { PageBlock } from '../layout/PageBlock';
 import { VirtualList } from '../layout/VirtualList';
 import { Sheet } from '../overlay/Sheet';
 import { useCurrentOverlay, useOverlay } from '../overlay/useOverlay';
-import { useServices } from '../state/appContext';
 import { useWorld } from '../state/useWorld';
-import { useWorldUpdate } from '../state/useWorldUpdate';
 import { useTheme } from '../theme/useTheme';
 import { CreateEntryButton } from './CreateEntryButton';
 import { EntryRow } from './EntryRow';
 import { EntryTypeSheet } from './EntryTypeSheet';
 import { useEntrySearch } from './useEntrySearch';
+import { useQuickCreate } from './useQuickCreate';
 
 interface EntryPickerSheetProps<Type extends EntryType> {
   title: string;
@@ -62,8 +59,6 @@ export function EntryPickerSheet<Type extends EntryType>({
 }: EntryPickerSheetProps<Type>): ReactElement {
   const { tw } = useTheme();
   const world = useWorld();
-  const updateWorld = useWorldUpdate();
-  const { createId } = useServices();
   const showOverlay = useOverlay();
   const { close } = useCurrentOverlay();
   const [query, setQuery] = useState('');
@@ -93,15 +88,9 @@ export function EntryPickerSheet<Type extends EntryType>({
     }
   }
 
-  const creation = useAsyncAction(async (type: EntryType) => {
-    const id = createId();
-    const result = await updateWorld((currentWorld, { now }) =>
-      addNamedEntry(currentWorld, { id, type, name: typedName }, now),
-    );
-    if (result.isSaved) {
-      setQuery('');
-      listChoices([getEntry(result.world, type, id)], types).forEach(chooseEntry);
-    }
+  const creation = useQuickCreate(typedName, (entry) => {
+    setQuery('');
+    listChoices([entry], types).forEach(chooseEntry);
   });
 
   function startCreation(): void {

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Text } from 'react-native';
 
 import { isNameMatch } from '../../../domain/search/searchEntries';
 import { Button } from '../../../shared/components/Button';
 import { CardList } from '../../../shared/components/CardList';
+import { NoMatches } from '../../../shared/entries/NoMatches';
 import { SearchField } from '../../../shared/forms/SearchField';
 import { PageBlock } from '../../../shared/layout/PageBlock';
 import { VirtualList } from '../../../shared/layout/VirtualList';
 import { Sheet } from '../../../shared/overlay/Sheet';
 import { useCurrentOverlay } from '../../../shared/overlay/useOverlay';
-import { useTheme } from '../../../shared/theme/useTheme';
 import type { SectionProps } from '../form/formSchema';
 import { sortByTargetName } from './connectionChanges';
 import { getConnectionKind } from './connectionKinds';
@@ -18,7 +17,6 @@ import { useConnections } from './useConnections';
 
 /** All connections of the edited entry, in a searchable virtualised list. */
 export function ConnectionListSheet({ form, subject }: SectionProps): ReactElement {
-  const { tw } = useTheme();
   const { close } = useCurrentOverlay();
   const [query, setQuery] = useState('');
   const connections = sortByTargetName(useConnections({ form, subject }));
@@ -44,11 +42,7 @@ export function ConnectionListSheet({ form, subject }: SectionProps): ReactEleme
             <ConnectionRow form={form} subject={subject} {...row} />
           </CardList>
         )}
-        ListEmptyComponent={
-          <Text style={tw`type-secondary px-4 py-6 text-center`}>
-            No name here matches your search.
-          </Text>
-        }
+        ListEmptyComponent={<NoMatches />}
       />
     </Sheet>
   );

@@ -26,7 +26,7 @@ export const fieldListSchema = z.object({
 });
 
 type FieldRow = z.infer<typeof fieldRowSchema>;
-export type FieldList = z.infer<typeof fieldListSchema>;
+type FieldList = z.infer<typeof fieldListSchema>;
 
 function createPresetRow(label: string): FieldRow {
   return { id: null, label, value: '', presetLabel: label };

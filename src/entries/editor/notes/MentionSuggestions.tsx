@@ -4,19 +4,15 @@ import { Text } from 'react-native';
 
 import { getCategoryLabel } from '../../../domain/entryTypes';
 import { formatEntryYears } from '../../../domain/entryYears';
-import { addNamedEntry } from '../../../domain/mutations/addNamedEntry';
-import { getEntry, listEntries } from '../../../domain/queries/entryQueries';
-import type { EntryType } from '../../../domain/schemas/entrySchemas';
+import { listEntries } from '../../../domain/queries/entryQueries';
 import { Chip } from '../../../shared/components/Chip';
 import { ChipBar } from '../../../shared/components/ChipBar';
 import { ENTRY_ICONS } from '../../../shared/entries/entryIcons';
 import { EntryTypeSheet } from '../../../shared/entries/EntryTypeSheet';
 import { useEntrySearch } from '../../../shared/entries/useEntrySearch';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useQuickCreate } from '../../../shared/entries/useQuickCreate';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
-import { useServices } from '../../../shared/state/appContext';
 import { useWorld } from '../../../shared/state/useWorld';
-import { useWorldUpdate } from '../../../shared/state/useWorldUpdate';
 import { useTheme } from '../../../shared/theme/useTheme';
 import { selectMentionTargets, type MentionQuery } from './mentionQuery';
 import { insertMention, type NotesProps } from './notesStore';
@@ -27,23 +23,14 @@ export function MentionSuggestions({
 }: NotesProps & { query: MentionQuery }): ReactElement {
   const { tw } = useTheme();
   const world = useWorld();
-  const updateWorld = useWorldUpdate();
-  const { createId } = useServices();
   const showOverlay = useOverlay();
   const { matches, searchedQuery, isIndexing } = useEntrySearch(listEntries(world), query.text);
   const targets = selectMentionTargets(matches, searchedQuery, notesProps.subject.entryId);
   const name = query.text.trim();
   const createLabel = `Create “${name}”`;
-
-  const creation = useAsyncAction(async (type: EntryType) => {
-    const id = createId();
-    const result = await updateWorld((currentWorld, { now }) =>
-      addNamedEntry(currentWorld, { id, type, name }, now),
-    );
-    if (result.isSaved) {
-      insertMention(notesProps, result.world, getEntry(result.world, type, id), query.range);
-    }
-  });
+  const creation = useQuickCreate(name, (entry) =>
+    insertMention(notesProps, world, entry, query.range),
+  );
 
   if (isIndexing || (name === '' && targets.length === 0)) {
     return (
