@@ -3,7 +3,6 @@ import type {
   ImagePicker,
   ImagePickResult,
   ImageProcessor,
-  ImageSource,
 } from '../../src/services/imageServices';
 
 /** Stores `content` outside the app's directories and returns its URI. */
@@ -19,7 +18,6 @@ interface FakeImage {
 const DEFAULT_IMAGE: FakeImage = { width: 1200, height: 800, hasTransparency: false };
 
 export interface FakeImagePicker extends ImagePicker {
-  requestedSources: ImageSource[];
   /** Makes the next `pickImage` call return an image. Without this, the user cancels. */
   chooseImage(image?: Partial<FakeImage>): void;
   setPermissionDenied(isDenied: boolean): void;
@@ -33,7 +31,6 @@ export interface FakeDocumentPicker extends DocumentPicker {
 }
 
 export function createFakeImagePicker(createTemporaryFile: CreateTemporaryFile): FakeImagePicker {
-  const requestedSources: ImageSource[] = [];
   const results: ImagePickResult[] = [];
   const pendingUris: string[] = [];
   let isPermissionDenied = false;
@@ -43,7 +40,6 @@ export function createFakeImagePicker(createTemporaryFile: CreateTemporaryFile):
   }
 
   return {
-    requestedSources,
     chooseImage(image) {
       results.push({ status: 'picked', uri: createImageFile(image) });
     },
@@ -53,8 +49,7 @@ export function createFakeImagePicker(createTemporaryFile: CreateTemporaryFile):
     setPendingImage(image) {
       pendingUris.push(createImageFile(image));
     },
-    async pickImage(source) {
-      requestedSources.push(source);
+    async pickImage() {
       if (isPermissionDenied) {
         return { status: 'denied' };
       }

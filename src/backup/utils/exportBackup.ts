@@ -19,7 +19,7 @@ import { countExportedRecords, serializeBackupData } from './serializeBackupData
 /** For progress: a typical image has about as many bytes as this many records. */
 const RECORDS_PER_IMAGE = 500;
 
-export interface ExportedBackup {
+interface ExportedBackup {
   file: TransferFile;
   /** The number of images that were left out because their file is missing or damaged. */
   missingImageCount: number;
