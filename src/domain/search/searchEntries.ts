@@ -20,7 +20,9 @@ type MatchKind = (typeof MATCH_KINDS)[number];
 
 export const sortEntriesInSteps = memoizeSteps(sortByNameInSteps);
 
-function sortEntriesByName<Value extends Entry>(entries: readonly Value[]): readonly Value[] {
+export function sortEntriesByName<Value extends Entry>(
+  entries: readonly Value[],
+): readonly Value[] {
   return runSteps(sortEntriesInSteps(entries));
 }
 

@@ -1,8 +1,8 @@
 import { groupBy } from '../groupBy';
 import { MAX_DATE_PART, MAX_YEAR } from '../limits';
-import { memoizeByReference } from '../memoize';
 import { compareByName } from '../nameOrder';
 import type { World } from '../schemas/worldSchemas';
+import { mapInSteps, memoizeSteps, runSteps, type Steps } from '../steps';
 import { compareText } from '../text';
 import {
   getMarkerDate,
@@ -42,15 +42,22 @@ export function compareMarkers(first: TimelineMarker, second: TimelineMarker): n
 }
 
 /** Sorting each year separately needs far fewer comparisons than one sort of all markers. */
-const listSortedMarkers = memoizeByReference((entries: readonly TimelineEntry[]) => {
-  const markers = entries.flatMap(listEntryMarkers);
+const listSortedMarkersInSteps = memoizeSteps(function* (entries: readonly TimelineEntry[]) {
+  const markers = (yield* mapInSteps(entries, listEntryMarkers)).flat();
   const markersByYear = groupBy(markers, (marker) => marker.year ?? UNKNOWN_YEAR);
-  return [...markersByYear.keys()]
-    .sort((firstYear, secondYear) => firstYear - secondYear)
-    .flatMap((year) => markersByYear.get(year)?.sort(compareMarkers) ?? []);
+  const years = [...markersByYear.keys()].sort((firstYear, secondYear) => firstYear - secondYear);
+  const groups = yield* mapInSteps(
+    years,
+    (year) => markersByYear.get(year)?.sort(compareMarkers) ?? [],
+  );
+  return groups.flat();
 });
 
 /** Returns every marker of `world` by year, type, month, day and name, with the undated last. */
+export function listTimelineMarkersInSteps(world: World): Steps<readonly TimelineMarker[]> {
+  return listSortedMarkersInSteps(listTimelineEntries(world));
+}
+
 export function listTimelineMarkers(world: World): readonly TimelineMarker[] {
-  return listSortedMarkers(listTimelineEntries(world));
+  return runSteps(listTimelineMarkersInSteps(world));
 }

@@ -3,6 +3,7 @@ import type { YieldPoint } from '../../domain/longTask';
 import { listEntriesOfType } from '../../domain/queries/entryQueries';
 import type { EntryType } from '../../domain/schemas/entrySchemas';
 import type { World } from '../../domain/schemas/worldSchemas';
+import { sortEntriesByName } from '../../domain/search/searchEntries';
 import { foldText } from '../../domain/text';
 import { toSafeBaseName } from '../../storage/archive/transferFiles';
 import { sortByName, type Subject } from '../entryProfile';
@@ -41,7 +42,8 @@ export function listPageDirectories(world: World): PageDirectory[] {
     ...ENTRY_TYPES.map((type) => ({
       name: ENTRY_TYPE_DEFINITIONS[type].pluralLabel,
       type,
-      subjects: listEntriesOfType(world, type),
+      // In the cached name order, so that sorting them takes linear time.
+      subjects: sortEntriesByName(listEntriesOfType(world, type)),
     })),
     { name: 'Maps', type: 'map', subjects: world.maps },
   ];

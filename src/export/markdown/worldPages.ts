@@ -1,8 +1,9 @@
 import { groupBy } from '../../domain/groupBy';
 import type { YieldPoint } from '../../domain/longTask';
+import { runStepsInSlices } from '../../domain/steps';
 import { joinDetails } from '../../domain/text';
 import { describeMarker } from '../../domain/timeline/describeMarker';
-import { listTimelineMarkers } from '../../domain/timeline/markerOrder';
+import { listTimelineMarkersInSteps } from '../../domain/timeline/markerOrder';
 import { listTimelineRows, type TimelineRow } from '../../domain/timeline/timelineRows';
 import { formatPeriod, formatYear } from '../../domain/years';
 import { formatFrontMatter } from './frontMatter';
@@ -49,7 +50,8 @@ export async function formatTimelinePage(
   yieldPoint: YieldPoint,
 ): Promise<string> {
   const lines = ['# Timeline'];
-  for (const row of listTimelineRows(listTimelineMarkers(index.world), index.world.eras)) {
+  const markers = await runStepsInSlices(listTimelineMarkersInSteps(index.world), yieldPoint);
+  for (const row of listTimelineRows(markers, index.world.eras)) {
     await yieldPoint();
     lines.push(formatTimelineRow(index, row));
   }

@@ -55,7 +55,14 @@ function createZipWriter(
 
   return {
     async addText(name, text) {
-      startMember(name).push(strToU8(text), true);
+      const member = startMember(name);
+      let bytes = strToU8(text);
+      while (bytes.length > FILE_CHUNK_SIZE) {
+        member.push(bytes.slice(0, FILE_CHUNK_SIZE));
+        bytes = bytes.slice(FILE_CHUNK_SIZE);
+        await flushOutput();
+      }
+      member.push(bytes, true);
       await flushOutput();
     },
     async addTextParts(name, textParts) {

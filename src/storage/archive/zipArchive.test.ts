@@ -56,6 +56,14 @@ describe('a written archive', () => {
     expect(await readArchive(archive)).toEqual({ file: text });
   });
 
+  it('keeps one text whose characters span chunk boundaries', async () => {
+    const text = '𠮷田'.repeat(100_000);
+
+    const archive = await writeArchive((zip) => zip.addText('page', text));
+
+    expect(await readArchive(archive)).toEqual({ page: text });
+  });
+
   it('keeps text of several chunks', async () => {
     const textParts = Array.from({ length: 40_000 }, (_, index) => `𠮷田 ${index ** 2}\n`);
 
