@@ -9,7 +9,6 @@ const ES_MODULE_PACKAGES = [
   'marked',
   'sonner-native',
   'standard-navigation',
-  'yaml',
 ];
 
 const commonConfig = {

@@ -1,4 +1,4 @@
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import type { Entry } from '../../domain/schemas/entrySchemas';
@@ -44,5 +44,5 @@ export function getEntryProperties(entry: Entry): Properties {
 /** Omits each property whose value is null. */
 export function formatFrontMatter(properties: Properties): string {
   const knownProperties = Object.entries(properties).filter(([, value]) => value !== null);
-  return `---\n${stringify(Object.fromEntries(knownProperties), { lineWidth: 0 })}---`;
+  return `---\n${dump(Object.fromEntries(knownProperties), { lineWidth: -1 })}---`;
 }

@@ -1,5 +1,5 @@
+import { load } from 'js-yaml';
 import { marked } from 'marked';
-import { parse } from 'yaml';
 
 import * as builders from '../../../dev/testing/builders';
 import {
@@ -26,7 +26,7 @@ async function exportCharacterPage(overrides: Partial<Character>): Promise<strin
 }
 
 function parseFrontMatter(page: string): unknown {
-  return parse(FRONT_MATTER_PATTERN.exec(page)?.[1] ?? '');
+  return load(FRONT_MATTER_PATTERN.exec(page)?.[1] ?? '');
 }
 
 function renderBody(page: string): string {
