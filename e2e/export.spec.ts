@@ -22,7 +22,7 @@ test('the world book embeds a downscaled portrait', async ({ app, page }) => {
 
   await expect(page.getByRole('article').first().locator('img')).toHaveJSProperty(
     'naturalWidth',
-    400,
+    320,
   );
 });
 

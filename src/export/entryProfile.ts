@@ -25,7 +25,7 @@ export interface Reference {
   note?: string;
 }
 
-export interface ReferenceGroup {
+interface ReferenceGroup {
   title: string;
   references: Reference[];
 }

@@ -9,7 +9,7 @@ import type { FontFace } from './bookStyles';
 import { MAX_PORTRAIT_COUNT } from './renderChart';
 
 /** The longest side in pixels: of the image of an entry, and of the cover or a map. */
-const ENTRY_IMAGE_SIDE = 400;
+const ENTRY_IMAGE_SIDE = 320;
 const PAGE_IMAGE_SIDE = 1600;
 const BYTES_PER_BASE64_CHARACTER = 0.75;
 

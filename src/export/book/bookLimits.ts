@@ -7,9 +7,11 @@ export const BOOK_LIMITS = {
   entryCount: 2_000,
   /** In UTF-16 code units. */
   textLength: 5_000_000,
-  entryImageCount: 500,
+  entryImageCount: 300,
   /** After downscaling, so it is known only during an export. */
-  imageBytes: 20_000_000,
+  imageBytes: 8_000_000,
+  /** The HTML in UTF-8. Android's WebView loads it as a base64 data URL of at most 20 MiB. */
+  documentBytes: 15_000_000,
 };
 
 export type BookLimitName = keyof typeof BOOK_LIMITS;

@@ -119,7 +119,8 @@ blockquote { padding-left: 10pt; border-left: 2pt solid var(--border); font-styl
 .facts { margin-top: 10pt; font-size: 9pt; }
 .facts th { width: 84pt; padding: 3pt 6pt 0 0; vertical-align: top; }
 .facts td { padding: 2.5pt 0; }
-.reference { display: inline-block; min-width: 49.9%; max-width: 100%; padding-right: 6pt; vertical-align: top; }`;
+.reference { display: inline-block; min-width: 49.9%; max-width: 100%; padding-right: 6pt; vertical-align: top; }
+.reference.detailed { display: block; }`;
 
 const FIGURE_STYLES = `
 .era { margin: 8pt 0; padding: 6pt 12pt; border-radius: 7pt; background: var(--fill); font-size: 12pt; line-height: 16pt; }

@@ -11,7 +11,7 @@ import { renderContents, renderCover } from './renderFrontPages';
 import { renderMap } from './renderMap';
 import { renderTimeline } from './renderTimeline';
 
-export interface BookAssets {
+interface BookAssets {
   fontFaces: readonly FontFace[];
   /** Data URIs by `imagePath`. An image that is absent gets a placeholder. */
   imageUris: ReadonlyMap<string, string>;

@@ -14,5 +14,7 @@ export function describeBookLimit(limitName: BookLimitName): string {
       return `${formatNumber(limit)} entry pictures`;
     case 'imageBytes':
       return `${limit / BYTES_PER_MEGABYTE} MB of pictures at print size`;
+    case 'documentBytes':
+      return `${limit / BYTES_PER_MEGABYTE} MB of text and pictures together`;
   }
 }

@@ -5,7 +5,7 @@ import { assertFreeSpace } from '../../storage/archive/freeSpace';
 import { formatFileTime, writeTransferFile } from '../../storage/archive/transferFiles';
 import type { ExportedFile } from '../exportedFile';
 import { loadFontFaces, loadImageUris, planImageSides, type FontAsset } from './bookAssets';
-import { BookTooLargeError, findExceededLimit } from './bookLimits';
+import { BOOK_LIMITS, BookTooLargeError, findExceededLimit } from './bookLimits';
 import { listAvailableSections, selectSections, type BookOptions } from './bookPlan';
 import { buildBookHtml } from './buildBookHtml';
 
@@ -38,7 +38,11 @@ export async function exportBook(
     imageUris: await loadImageUris(services, imageSides, limitToPhase(yieldPoint, IMAGE_PHASE)),
   };
   const html = await buildBookHtml(world, options, assets, limitToPhase(yieldPoint, HTML_PHASE));
-  await assertFreeSpace(services.cacheFiles, html.length);
+  const documentBytes = new TextEncoder().encode(html).length;
+  if (documentBytes > BOOK_LIMITS.documentBytes) {
+    throw new BookTooLargeError('documentBytes');
+  }
+  await assertFreeSpace(services.cacheFiles, documentBytes);
   control?.reportProgress(HTML_PHASE.end);
 
   const suffix = ` world book ${formatFileTime(services.getTime())}.pdf`;

@@ -26,6 +26,8 @@ import { markup, type Markup } from './markup';
 
 /** Each portrait repeats its data URI, and in a larger chart it is too small to recognise. */
 export const MAX_PORTRAIT_COUNT = 60;
+/** More labels are illegible on one page, and placing them blocks the thread. */
+const MAX_LABEL_COUNT = 600;
 const CHART_PADDING = 16;
 /** Leaves room on the page for the section heading. */
 const MAX_CHART_HEIGHT_RATIO = 1.2;
@@ -104,7 +106,8 @@ export function* renderChart(book: Book, entries: readonly Entry[]): Generator<M
   for (const edge of edges) {
     yield renderEdge(edge);
   }
-  for (const label of placeLabels(nodes, edges)) {
+  const labels = edges.length <= MAX_LABEL_COUNT ? placeLabels(nodes, edges) : [];
+  for (const label of labels) {
     yield renderLabel(label);
   }
   for (const node of nodes) {

@@ -25,7 +25,8 @@ function renderReference(
   { target, prefix, detail = '', note = '' }: Reference,
 ): Markup {
   const suffix = book.options.includesNotes ? joinDetails([detail, note]) : detail;
-  return markup`<span class="reference">${[
+  const hasDetail = prefix !== undefined || suffix !== '';
+  return markup`<span class="reference ${hasDetail && 'detailed'}">${[
     prefix !== undefined && markup`<small>${prefix}</small> `,
     renderName(book, target),
     suffix !== '' && markup` <small>${suffix}</small>`,

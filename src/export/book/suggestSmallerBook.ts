@@ -27,6 +27,12 @@ function suggestFewerSections(
   };
 }
 
+function suggestLessText(options: BookOptions): BookSuggestion | null {
+  return options.includesNotes
+    ? { description: 'leave out the notes', options: { ...options, includesNotes: false } }
+    : null;
+}
+
 function suggestFewerImages(
   sections: readonly BookSection[],
   options: BookOptions,
@@ -41,7 +47,7 @@ function suggestFewerImages(
     };
   }
   const sectionIds = sections.map(({ id }) => id).filter((id) => id !== 'map');
-  return sectionIds.length > 0
+  return sectionIds.length > 0 && sectionIds.length < sections.length
     ? { description: 'leave out the maps', options: { ...options, sectionIds } }
     : null;
 }
@@ -56,9 +62,9 @@ export function suggestSmallerBook(
     case 'entryCount':
       return suggestFewerSections(sections, options);
     case 'textLength':
-      return options.includesNotes
-        ? { description: 'leave out the notes', options: { ...options, includesNotes: false } }
-        : null;
+      return suggestLessText(options);
+    case 'documentBytes':
+      return suggestLessText(options) ?? suggestFewerImages(sections, options);
     case 'entryImageCount':
     case 'imageBytes':
       return suggestFewerImages(sections, options);

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import { formatCount, joinDetails } from '../../domain/text';
+import { formatCount } from '../../domain/text';
 import { AccentCard } from '../../shared/components/AccentCard';
 import { StoredImage } from '../../shared/images/StoredImage';
 import { useIsLargeText } from '../../shared/layout/useIsLargeText';
@@ -18,6 +18,8 @@ export function BookSummaryCard({ sections }: { sections: readonly BookSection[]
   const { tw } = useTheme();
   const world = useWorld();
   const isLargeText = useIsLargeText();
+  const sectionCountText = formatCount(sections.length, 'section');
+  const entryCountText = formatCount(countBookEntries(sections), 'entry', 'entries');
   return (
     <AccentCard accent="character">
       <View style={tw.style('gap-4.5 p-4.5', !isLargeText && 'flex-row items-center')}>
@@ -53,10 +55,7 @@ export function BookSummaryCard({ sections }: { sections: readonly BookSection[]
           <Text aria-live="polite" style={tw`type-label pt-1 text-character-title`}>
             {sections.length === 0
               ? 'Choose at least one section'
-              : joinDetails([
-                  formatCount(sections.length, 'section'),
-                  formatCount(countBookEntries(sections), 'entry', 'entries'),
-                ])}
+              : `${sectionCountText}\n${entryCountText}`}
           </Text>
         </View>
       </View>
