@@ -20,7 +20,7 @@ const SYLLABLE_SETS = [
 ];
 
 /** Generates text in one script. */
-export interface TextGenerator {
+interface TextGenerator {
   createWord: () => string;
   createName: () => string;
   createSentence: () => string;

@@ -10,7 +10,7 @@ interface NamedRecord {
 }
 
 /** Returns a key under which "Earl 2" precedes "Earl 10" and "É" sorts with "E". */
-export const getNameSortKey = memoizeByReference((record: NamedRecord): string =>
+const getNameSortKey = memoizeByReference((record: NamedRecord): string =>
   foldText(record.name).replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
 );
 
