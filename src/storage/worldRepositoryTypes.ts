@@ -59,7 +59,7 @@ export interface WorldRepository {
   listSnapshots(worldId: string): Promise<SnapshotSummary[]>;
   /** Returns the newest snapshot that loads completely, or null. */
   findValidSnapshot(worldId: string): Promise<SnapshotSummary | null>;
-  /** Replaces a missing or unreadable world with a snapshot, and keeps the damaged values in files. */
+  /** Rebuilds a missing or unreadable world from a snapshot, and keeps the damaged values in files. */
   recoverWorld(worldId: string, snapshotId: string): Promise<void>;
   /** Adds a snapshot as a new world that shares no id and no image file with `worldId`. */
   copySnapshot(worldId: string, snapshotId: string, options: SnapshotCopyOptions): Promise<World>;

@@ -48,7 +48,7 @@ export function RecoveryOfferDialog({ snapshot }: { snapshot: SnapshotSummary })
   return (
     <Dialog
       title="Recover this world?"
-      message="It couldn’t be opened, but this restore point is intact. It won’t include any later changes."
+      message="It couldn’t be opened, but this restore point is intact. Changes made after it may be missing."
       badge={<IconBadge icon={LifeBuoy} tone="primary" size={56} />}
       onDismiss={closeUnlessPending}
       actions={

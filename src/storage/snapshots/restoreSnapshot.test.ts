@@ -3,6 +3,7 @@ import { buildWorld, TEST_TIME, TEST_WORLD_ID } from '../../../dev/testing/build
 import { CONNECTED_WORLD } from '../../../dev/testing/connectedWorld';
 import {
   buildSegmentedWorld,
+  createCharacterEdit,
   listSegmentKeys,
   loadAfterRestart,
   setUpRepository,
@@ -49,6 +50,33 @@ describe('recoverWorld', () => {
       expect(await loadAfterRestart(services)).toEqual(sortRecords(world));
     },
   );
+
+  it('keeps a save that followed the snapshot if only an older segment is lost', async () => {
+    const { services, repository } = await setUpRepository(buildSegmentedWorld());
+    const editedWorld = await repository.updateWorld(
+      TEST_WORLD_ID,
+      createCharacterEdit('character-7', { summary: 'The last words' }),
+    );
+    services.keyValueStore.values.delete(listSegmentKeys(services)[0] ?? '');
+
+    await repository.recoverWorld(TEST_WORLD_ID, FIRST_SNAPSHOT_ID);
+
+    expect(await loadAfterRestart(services)).toEqual(sortRecords(editedWorld));
+  });
+
+  it('returns to the snapshot if a lost segment is newer than it', async () => {
+    const world = buildSegmentedWorld();
+    const { services, repository } = await setUpRepository(world);
+    await repository.updateWorld(
+      TEST_WORLD_ID,
+      createCharacterEdit('character-7', { name: 'Ilya' }),
+    );
+    services.keyValueStore.values.delete(listSegmentKeys(services).at(-1) ?? '');
+
+    await repository.recoverWorld(TEST_WORLD_ID, FIRST_SNAPSHOT_ID);
+
+    expect(await loadAfterRestart(services)).toEqual(sortRecords(world));
+  });
 
   it('keeps the damaged root in a file', async () => {
     const { services, repository } = await setUpRepository(buildWorld());

@@ -2,9 +2,10 @@ import { copyWorldInSteps } from '../../domain/copyWorld';
 import { createYieldPoint, limitToPhase } from '../../domain/longTask';
 import { updateWorldDetails } from '../../domain/mutations/worldMutations';
 import { runStepsInSlices } from '../../domain/steps';
+import type { World } from '../../domain/schemas/worldSchemas';
 import type { Services } from '../../services/services';
 import { insertWorld } from '../pendingOperations';
-import { readWorld } from '../segments/readWorld';
+import { parseStoredWorld, readWorld } from '../segments/readWorld';
 import type { StoredWorld } from '../segments/storedWorld';
 import { writeWorld } from '../segments/writeWorld';
 import {
@@ -15,6 +16,7 @@ import {
 } from '../storageLayout';
 import type { SnapshotCopyOptions } from '../worldRepositoryTypes';
 import { readSnapshot } from './readSnapshots';
+import { getSegmentPath } from './snapshotFiles';
 
 const READ_PHASE = { start: 0, end: 0.3 };
 const IMAGE_PHASE = { start: 0.3, end: 1 };
@@ -32,7 +34,30 @@ async function preserveDamagedValues(services: Services, worldId: string): Promi
   }
 }
 
-/** Replaces a missing or unreadable world with a snapshot. A world that loads is left as it is. */
+/**
+ * Reads the last commit with the snapshots' copy of each segment that has one, which is possible
+ * because segments are immutable. Resolves to null if the root is missing; rejects if a part is invalid.
+ */
+async function readRepairedWorld(
+  { keyValueStore, documentFiles }: Services,
+  worldId: string,
+): Promise<World | null> {
+  const rootText = await keyValueStore.getItem(getRootKey(worldId));
+  if (rootText === null) {
+    return null;
+  }
+  const { world } = await parseStoredWorld(worldId, rootText, async (segmentKey) => {
+    const path = getSegmentPath(worldId, segmentKey);
+    const hasCopy = (await documentFiles.getSize(path)) !== null;
+    return hasCopy ? documentFiles.readText(path) : keyValueStore.getItem(segmentKey);
+  });
+  return world;
+}
+
+/**
+ * Repairs a missing or unreadable world, or else replaces it with the snapshot `snapshotId`. A world
+ * that loads is left as it is.
+ */
 export async function recoverWorld(
   services: Services,
   worldId: string,
@@ -45,7 +70,8 @@ export async function recoverWorld(
   if (result.status === 'newerVersion') {
     throw new Error(`cannot recover world ${worldId} with load status ${result.status}`);
   }
-  const world = await readSnapshot(services, worldId, snapshotId);
+  const repairedWorld = await readRepairedWorld(services, worldId).catch(services.logError);
+  const world = repairedWorld ?? (await readSnapshot(services, worldId, snapshotId));
   await preserveDamagedValues(services, worldId);
   return writeWorld(services, null, world);
 }
