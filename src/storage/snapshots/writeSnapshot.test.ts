@@ -78,6 +78,19 @@ describe('snapshot creation', () => {
     expect((await repository.findValidSnapshot(TEST_WORLD_ID))?.world.name).toBe('Edited');
   });
 
+  it('rewrites a damaged segment file of unchanged size on the next day of editing', async () => {
+    const { services, repository } = await setUpRepository(buildSegmentedWorld());
+    const files = services.documentFiles;
+    for (const path of listSegmentPaths(services)) {
+      files.writeBytes(path, new Uint8Array((await files.getSize(path)) ?? 0));
+    }
+    services.advanceTime(millisecondsInDay);
+
+    await saveWithSnapshot(repository, { name: 'Edited' });
+
+    expect((await repository.findValidSnapshot(TEST_WORLD_ID))?.world.name).toBe('Edited');
+  });
+
   it('is retried after a full disk', async () => {
     const { services, repository } = await setUpRepository(buildWorld());
     services.documentFiles.rejectWrites();

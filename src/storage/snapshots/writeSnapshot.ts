@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { assertWorldIntegrityInSteps } from '../../domain/integrity/assertWorldIntegrity';
 import { createYieldPoint } from '../../domain/longTask';
 import { EMPTY_COLLECTIONS } from '../../domain/mutations/worldMutations';
@@ -18,12 +20,16 @@ import {
   type SnapshotManifest,
 } from './snapshotFiles';
 
+async function hasFileText(files: FileStore, path: string, text: string): Promise<boolean> {
+  return (await files.getSize(path)) !== null && (await files.readText(path)) === text;
+}
+
 /**
  * Returns the size of the file of `segment`. The file is validated and written unless it still has
  * `validatedSize`, its size in the previous snapshot.
  */
 async function ensureSegmentFile(
-  files: FileStore,
+  { documentFiles: files, logError }: Services,
   worldId: string,
   segment: Segment,
   validatedSize: number | undefined,
@@ -34,7 +40,10 @@ async function ensureSegmentFile(
   }
   const segmentText = JSON.stringify({ ...EMPTY_COLLECTIONS, ...segment.records });
   parseCollections(segmentText);
-  await writeVerifiedFile(files, path, segmentText);
+  // Older snapshots can share the file, so an intact one is never replaced.
+  if (!(await hasFileText(files, path, segmentText).catch(logError))) {
+    await writeVerifiedFile(files, path, segmentText);
+  }
   const size = await files.getSize(path);
   if (size === null) {
     throw new Error(`file ${path} is missing after it was written`);
@@ -55,11 +64,17 @@ export async function writeSnapshot(services: Services, storedWorld: StoredWorld
   const newestManifest =
     newestName && (await readManifest(files, world.id, newestName.id).catch(services.logError));
 
+  // The first snapshot of a day can prune the oldest day, so it compares content, not only sizes.
+  const isFirstOfDay =
+    newestName !== undefined &&
+    newestManifest?.rootText !== rootText &&
+    !isSameDay(newestName.createdAt, services.getTime());
+
   const manifest: SnapshotManifest = { segmentSizes: {}, rootText };
   for (const segment of segments) {
-    const validatedSize = newestManifest?.segmentSizes[segment.key];
+    const validatedSize = isFirstOfDay ? undefined : newestManifest?.segmentSizes[segment.key];
     manifest.segmentSizes[segment.key] = await ensureSegmentFile(
-      files,
+      services,
       world.id,
       segment,
       validatedSize,
