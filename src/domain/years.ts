@@ -6,6 +6,8 @@ export interface Period {
 
 const MINUS_SIGN = '−';
 const LEADING_DASH_PATTERN = /^[-\u2010-\u2015\u2212]\s*/;
+/** NFKC turns a footnote mark such as "¹" into a digit. */
+const NON_DIGIT_NUMERAL_PATTERN = /\p{No}/u;
 const INTEGER_PATTERN = /^[+-]?(\d+|\d{1,3}([, ]\d{3})+)$/;
 
 function normalizeIntegerText(text: string): string {
@@ -18,7 +20,7 @@ function normalizeIntegerText(text: string): string {
  */
 export function parseInteger(text: string): number | null {
   const normalizedText = normalizeIntegerText(text);
-  if (!INTEGER_PATTERN.test(normalizedText)) {
+  if (!INTEGER_PATTERN.test(normalizedText) || NON_DIGIT_NUMERAL_PATTERN.test(text)) {
     return null;
   }
   const value = Number(normalizedText.replace(/[, ]/g, ''));

@@ -21,7 +21,7 @@ describe('yearTextSchema', () => {
     expect(yearTextSchema.parse('  ')).toBeNull();
   });
 
-  it.each(['12.5', '1e3', '1,2', '1.200', '0x10', '-', '120 AE'])(
+  it.each(['12.5', '1e3', '1,2', '1.200', '0x10', '-', '120 AE', '1954¹'])(
     'rejects the format of %j',
     (text) => {
       const result = yearTextSchema.safeParse(text);
