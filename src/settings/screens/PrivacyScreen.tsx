@@ -27,7 +27,7 @@ const TOPICS: Topic[] = [
     icon: Share,
     tone: 'event',
     title: 'Files you export',
-    text: 'A backup, book or Markdown file goes only where you send it. These files have no password, so anyone who has one can read it.',
+    text: 'A backup, book or Markdown file goes only where you send it. These files have no password, so anyone who has one can read it. The app keeps a temporary copy so that sharing can finish, even if you delete the world, and clears it at the first launch after a day.',
   },
   {
     icon: CloudOff,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../../services/services';
+import { padValue } from '../../storage/storageLayout';
 import { DARK_THEME_NAMES, LIGHT_THEME_NAMES } from '../theme/palette';
 
 export const PREFERENCES_KEY = 'preferences';
@@ -20,6 +21,18 @@ const preferencesSchema = z.object({
 
 /** Settings and history that belong to this device and never travel in a backup. */
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+function omitKey<Value>(values: Record<string, Value>, omittedKey: string): Record<string, Value> {
+  return Object.fromEntries(Object.entries(values).filter(([key]) => key !== omittedKey));
+}
+
+export function removeWorldPreferences(preferences: Preferences, worldId: string): Preferences {
+  return {
+    ...preferences,
+    lastExportedAtByWorldId: omitKey(preferences.lastExportedAtByWorldId, worldId),
+    recentEntryIdsByWorldId: omitKey(preferences.recentEntryIdsByWorldId, worldId),
+  };
+}
 
 async function readPreferences({ keyValueStore, logError }: Services): Promise<Preferences> {
   try {
@@ -42,7 +55,7 @@ export async function loadPreferencesStore(
   const store = createStore(() => storedPreferences);
   store.subscribe((preferences) => {
     services.keyValueStore
-      .setItem(PREFERENCES_KEY, JSON.stringify(preferences))
+      .setItem(PREFERENCES_KEY, padValue(JSON.stringify(preferences)))
       .catch(onWriteError);
   });
   return store;

@@ -10,7 +10,13 @@ import { TextField } from '../../shared/forms/TextField';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { Dialog } from '../../shared/overlay/Dialog';
 import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
-import { useAppNavigation, useRepository, useServices } from '../../shared/state/appContext';
+import {
+  useAppNavigation,
+  usePreferencesUpdate,
+  useRepository,
+  useServices,
+} from '../../shared/state/appContext';
+import { removeWorldPreferences } from '../../shared/state/preferencesStore';
 import { useTheme } from '../../shared/theme/useTheme';
 
 export function DeleteWorldDialog({
@@ -22,6 +28,7 @@ export function DeleteWorldDialog({
   const { logError } = useServices();
   const repository = useRepository();
   const navigation = useAppNavigation();
+  const updatePreferences = usePreferencesUpdate();
   const { close } = useCurrentOverlay();
   const [typedName, setTypedName] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -31,6 +38,7 @@ export function DeleteWorldDialog({
   const deletion = useAsyncAction(async () => {
     try {
       await repository.deleteWorld(world.id);
+      updatePreferences((preferences) => removeWorldPreferences(preferences, world.id));
       navigation.popToWorldList();
       close();
     } catch (error) {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildWorld } from '../../../dev/testing/builders';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { buildWorld, TEST_TIME, TEST_WORLD_ID } from '../../../dev/testing/builders';
 import { enterText, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { PREFERENCES_KEY } from '../../shared/state/preferencesStore';
 
 describe('WorldListScreen', () => {
   it('opens the hub of a created world', async () => {
@@ -66,5 +68,23 @@ describe('WorldListScreen', () => {
     await pressControl('Delete world');
 
     expect(await screen.findByRole('heading', { name: 'No worlds yet' })).toBeOnTheScreen();
+  });
+
+  it('removes the preferences of a deleted world', async () => {
+    const services = createFakeServices();
+    const preferences = {
+      lastExportedAtByWorldId: { [TEST_WORLD_ID]: TEST_TIME },
+      recentEntryIdsByWorldId: { [TEST_WORLD_ID]: ['entry-1'] },
+    };
+    await services.keyValueStore.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+    await renderApp([buildWorld()], services);
+
+    await pressControl('More actions for Test World');
+    await pressControl('Delete');
+    await enterText('Type its name to confirm', 'Test World');
+    await pressControl('Delete world');
+    await screen.findByRole('heading', { name: 'No worlds yet' });
+
+    expect(await services.keyValueStore.getItem(PREFERENCES_KEY)).not.toContain(TEST_WORLD_ID);
   });
 });
