@@ -116,7 +116,7 @@ aside img { display: block; width: 100%; max-height: 180pt; object-fit: contain;
 .notes hr { border: 0; border-top: var(--rule); }
 .list-marker { float: left; min-width: 16pt; margin-left: -16pt; padding-right: 4pt; font-weight: 700; color: var(--text); }
 blockquote { padding-left: 10pt; border-left: 2pt solid var(--border); font-style: italic; color: var(--title); }
-.facts { margin-top: 10pt; font-size: 9pt; }
+.facts { margin-top: 10pt; font-size: 9pt; line-height: 1.32; }
 .facts th { width: 84pt; padding: 3pt 6pt 0 0; vertical-align: top; }
 .facts td { padding: 2.5pt 0; }
 .reference { display: inline-block; min-width: 49.9%; max-width: 100%; padding-right: 6pt; vertical-align: top; }
