@@ -36,11 +36,24 @@ function createScoresByHeaderKey(rowType: RowType): Map<string, number> {
   return scores;
 }
 
-function scoreRow(row: SpreadsheetRow, scoresByHeaderKey: ReadonlyMap<string, number>): number {
-  const headerKeys = listFilledCells(row)
+function scoreCells(
+  cells: readonly string[],
+  scoresByHeaderKey: ReadonlyMap<string, number>,
+): number {
+  const headerKeys = cells
     .filter((text) => text.length <= MAX_RECOGNIZED_HEADER_LENGTH)
     .map(toHeaderKey);
   return [...new Set(headerKeys)].reduce((sum, key) => sum + (scoresByHeaderKey.get(key) ?? 0), 0);
+}
+
+export function hasRecognizedHeader(row: SpreadsheetRow, rowType: RowType): boolean {
+  return scoreCells(listFilledCells(row), createScoresByHeaderKey(rowType)) > 0;
+}
+
+/** Omits a value such as "NPC" that the next row repeats in the same column. */
+function listPossibleHeaders(row: SpreadsheetRow, nextRow: SpreadsheetRow | undefined): string[] {
+  const cells = row.cells.filter((text, index) => text !== '' && text !== nextRow?.cells[index]);
+  return cells.length > 0 ? cells : listFilledCells(row);
 }
 
 function findRecognizedHeaderRow(
@@ -49,15 +62,23 @@ function findRecognizedHeaderRow(
 ): SpreadsheetRow | undefined {
   const scoresByHeaderKey = createScoresByHeaderKey(rowType);
   const hasMultipleColumns = candidates.some(hasMultipleCells);
+
+  /** A data row can reach `CONCLUSIVE_SCORE`, but it starts with a value such as a name. */
+  function isConclusive(headers: readonly string[], score: number): boolean {
+    const startsWithHeader = scoreCells(headers.slice(0, 1), scoresByHeaderKey) > 0;
+    return score >= (startsWithHeader ? CONCLUSIVE_SCORE : HEADER_SCORES.name);
+  }
+
   let best: { row: SpreadsheetRow; score: number } | undefined;
   let maxCellCount = 0;
-  for (const row of candidates) {
+  for (const [index, row] of candidates.entries()) {
     const cellCount = listFilledCells(row).length;
     // A single cell above a table of several columns is a title.
     const isTableStart = cellCount > maxCellCount && (cellCount > 1 || !hasMultipleColumns);
-    const minScore = isTableStart ? HEADER_SCORES.required : CONCLUSIVE_SCORE;
-    const score = scoreRow(row, scoresByHeaderKey);
-    if (score >= minScore && score > (best?.score ?? 0)) {
+    const headers = listPossibleHeaders(row, candidates[index + 1]);
+    const score = scoreCells(headers, scoresByHeaderKey);
+    const isHeader = isTableStart ? score >= HEADER_SCORES.required : isConclusive(headers, score);
+    if (isHeader && score > (best?.score ?? 0)) {
       best = { row, score };
     }
     maxCellCount = Math.max(maxCellCount, cellCount);

@@ -22,7 +22,9 @@ describe('the proposed header row', () => {
   });
 
   it('is not a data row whose values are recognised headers', async () => {
-    const { headerRow } = await proposeCsvMapping('Character,Role,Group\nAda,NPC,Guild');
+    const { headerRow } = await proposeCsvMapping(
+      'Character,Role,Status,Group\nAda,NPC,Alive,Guild',
+    );
 
     expect(headerRow?.rowNumber).toBe(1);
   });
@@ -30,6 +32,7 @@ describe('the proposed header row', () => {
   it.each<[string, string, RowType]>([
     ['a list of names', 'Ada\nBo', 'character'],
     ['a first row with a number', 'Ada,120\nBo,118', 'character'],
+    ['a first row whose role is also a header', 'Ada,NPC\nBo,NPC', 'character'],
     ['a first row whose values recur', '春子,夏夫,母\n夏夫,秋江,兄', 'relationship'],
   ])('is null for %s', async (_variant, text, rowType) => {
     const { headerRow } = await proposeCsvMapping(text, rowType);
@@ -55,6 +58,7 @@ describe('the proposed targets', () => {
     ['organisation', 'Faction,Founded,Members', ['name', 'startYear', 'character']],
     ['item', 'Item,Type,Owner', ['name', 'category', 'character']],
     ['event', 'Year,Title,Month,Place', ['startYear', 'name', 'month', 'location']],
+    ['event', 'Event,Month,Date', ['name', 'month', 'customField']],
     ['location', 'Location,Parent', ['name', 'location']],
     ['relationship', 'Type,To,From', ['label', 'targetName', 'sourceName']],
     ['relationship', 'Source,Target,Weight', ['sourceName', 'targetName', 'ignored']],

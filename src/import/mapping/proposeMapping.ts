@@ -63,7 +63,10 @@ function assignByHeader(initialMapping: Mapping): Mapping {
   );
   for (const { headerKey, target } of listRecognizedHeaders(mapping.rowType)) {
     // A column headed "Name" may already include the surname.
-    if (target !== 'surname' || isGivenNameHeader(findColumn(mapping, 'name')?.label ?? '')) {
+    const isRedundantSurname =
+      target === 'surname' && !isGivenNameHeader(findColumn(mapping, 'name')?.label ?? '');
+    const mayBeDayOfMonth = headerKey === 'date' && [...keysByIndex.values()].includes('month');
+    if (!isRedundantSurname && !mayBeDayOfMonth) {
       mapping = claimColumns(mapping, target, ({ index }) => keysByIndex.get(index) === headerKey);
     }
   }

@@ -1,7 +1,8 @@
 import { formatCount } from '../../domain/text';
+import { hasRecognizedHeader } from '../mapping/detectHeaderRow';
 import type { Mapping } from '../mapping/mapping';
 import type { ImportPlan } from './importPlan';
-import { quoteText } from './rowReport';
+import { quoteText, summarizeCells } from './rowReport';
 
 const COUNTED_RECORD_TYPES = [
   'character',
@@ -32,11 +33,20 @@ export function describeExtraRecords({ records, mapping }: ImportPlan): string |
 }
 
 /** Returns a sentence about the parts of the file that the import leaves out, or null. */
-export function describeOmissions({ spreadsheet, headerRow, columns }: Mapping): string | null {
+export function describeOmissions({
+  spreadsheet,
+  rowType,
+  headerRow,
+  columns,
+}: Mapping): string | null {
   const parts: string[] = [];
   const leadingRowCount = headerRow === null ? 0 : spreadsheet.rows.indexOf(headerRow);
   if (leadingRowCount > 0) {
     parts.push(`${formatCount(leadingRowCount, 'row')} above the header`);
+  }
+  if (headerRow !== null && !hasRecognizedHeader(headerRow, rowType)) {
+    const { rowNumber, cells } = headerRow;
+    parts.push(`row ${rowNumber} (${summarizeCells(cells)}), which is read as the header`);
   }
   const labels = columns
     .filter(({ target }) => target === 'ignored')

@@ -33,6 +33,14 @@ describe('the report of entry rows', () => {
     ]);
   });
 
+  it('lists a row whose unclosed quotation mark encloses the next row', async () => {
+    const { report } = await planCsvImport('Name\tMotto\tHeight\nAda\t"Never\t6\nBo\tRun\t5ft 10"');
+
+    expect(report).toMatchObject([
+      { rowNumber: 2, reasons: [expect.stringContaining('quotation mark')] },
+    ]);
+  });
+
   it('is in file order', async () => {
     const { report } = await planCsvImport('Name,Born\nAda,soon\n,118\nCy,later');
 

@@ -101,4 +101,12 @@ describe('relationship rows', () => {
 
     expect(describeOmissions(mapping)).toBe('Not imported: the column “Page”.');
   });
+
+  it('name a first row that is only assumed to be the header', async () => {
+    const { mapping } = await planCsvImport('Ada,Bo,friend\nCy,Di,rival', 'relationship');
+
+    expect(describeOmissions(mapping)).toBe(
+      'Not imported: row 1 (Ada · Bo · friend), which is read as the header.',
+    );
+  });
 });
