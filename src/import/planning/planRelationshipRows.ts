@@ -4,7 +4,7 @@ import type { YieldPoint } from '../../domain/longTask';
 import { DEFAULT_RELATIONSHIP_COLOR } from '../../domain/relationshipColors';
 import type { Relationship } from '../../domain/schemas/connectionSchemas';
 import { getCell, listDataRows } from '../mapping/mapping';
-import { collapseWhitespace, exceedsLength, isPlaceholder } from '../reading/cellValues';
+import { collapseWhitespace, exceedsLength, isPlaceholderName } from '../reading/cellValues';
 import type { SpreadsheetRow } from '../reading/parseSpreadsheet';
 import { describeExcessLength } from './entryDraft';
 import { toNameKey, type EntryRegistry } from './entryRegistry';
@@ -41,7 +41,7 @@ function findSkipReason(
   registry: EntryRegistry,
 ): string | null {
   for (const name of [sourceName, targetName]) {
-    if (isPlaceholder(name) && registry.listByName('character', name).length === 0) {
+    if (isPlaceholderName(name) && registry.listByName('character', name).length === 0) {
       return 'It needs the names of two characters.';
     }
     if (exceedsLength(name, MAX_NAME_LENGTH)) {

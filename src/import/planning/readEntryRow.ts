@@ -16,8 +16,9 @@ import {
   type EntryDraft,
 } from './entryDraft';
 import type { PlanningContext } from './importPlan';
+import { readReferenceCell } from './referenceCells';
 import { listShiftWarnings } from './rowStructure';
-import { readCategoryCell, readListCell, readReferenceCell, readSummaryCell } from './textCells';
+import { readCategoryCell, readListCell, readSummaryCell } from './textCells';
 
 /** The row's own notes precede any overflow, and each date is checked against the one before. */
 const LEADING_TARGETS: readonly ColumnTarget[] = ['notes', 'startYear', 'endYear', 'alive'];

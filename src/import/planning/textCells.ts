@@ -1,10 +1,8 @@
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import * as limits from '../../domain/limits';
-import type { EntryType } from '../../domain/schemas/entrySchemas';
 import { toMatchKey } from '../../domain/text';
-import { collapseWhitespace, exceedsLength, isPlaceholder, splitList } from '../reading/cellValues';
+import { collapseWhitespace, exceedsLength, splitList } from '../reading/cellValues';
 import { describeExcessLength, moveToNotes, type Cell, type EntryDraft } from './entryDraft';
-import type { EntryRegistry } from './entryRegistry';
 
 const LIST_LIMITS = {
   aliases: { maxCount: limits.MAX_ALIAS_COUNT, maxLength: limits.MAX_NAME_LENGTH },
@@ -55,32 +53,5 @@ export function readListCell(draft: EntryDraft, cell: Cell, field: 'aliases' | '
       cell,
       `has more than ${maxCount} values or one over ${maxLength} characters`,
     );
-  }
-}
-
-function splitNames(text: string, type: EntryType, registry: EntryRegistry): string[] {
-  if (isPlaceholder(text)) {
-    return [];
-  }
-  // An entry has only one location, and a known name can contain a separator.
-  if (type === 'location' || registry.listByName(type, text).length > 0) {
-    return [collapseWhitespace(text)];
-  }
-  // Slashes are split last, so that "n/a" is still recognised as a placeholder.
-  return splitList(text).flatMap((value) => value.split('/').flatMap(splitList));
-}
-
-/** Reads the names of the entries of `type` to which the row is connected. */
-export function readReferenceCell(
-  draft: EntryDraft,
-  cell: Cell,
-  type: EntryType,
-  registry: EntryRegistry,
-): void {
-  const names = splitNames(cell.text, type, registry);
-  const validNames = names.filter((name) => !exceedsLength(name, limits.MAX_NAME_LENGTH));
-  validNames.forEach((name) => draft.references.push({ type, name }));
-  if (validNames.length < names.length) {
-    moveToNotes(draft, cell, `has a name that ${describeExcessLength(limits.MAX_NAME_LENGTH)}`);
   }
 }

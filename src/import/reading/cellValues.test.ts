@@ -43,6 +43,13 @@ describe('splitList', () => {
   it('omits placeholders', () => {
     expect(splitList('None, spy, n/a, -,')).toEqual(['spy']);
   });
+
+  it.each(['Nobody', 'No One', 'Nan', 'TBD'])(
+    'keeps "%s", which can be a name or a tag',
+    (text) => {
+      expect(splitList(text)).toEqual([text]);
+    },
+  );
 });
 
 describe('truncateText', () => {

@@ -4,9 +4,11 @@ import { parseInteger } from '../../domain/years';
 
 /** Excludes the ideographic space, which is part of the spelling of a Japanese name. */
 const WHITESPACE_PATTERN = /[ \t\n\u00A0]+/g;
-const LIST_SEPARATOR_PATTERN = /[,;|\n，；、]/;
-const PLACEHOLDER_PATTERN =
-  /^(none|no|nobody|no one|nil|null|nan|#?n\/a|unknown|unaffiliated|tbd|tbc|\[\]|[-–—?]*)$/i;
+const EMPTY_VALUE_PATTERN = /^(none|null|#?n\/a|\[\]|[-–—?]*)$/i;
+/** Case-sensitive, because "Nan" is a name. */
+const NOT_A_NUMBER_PATTERN = /^(NaN|nan)$/;
+const PLACEHOLDER_NAME_PATTERN = /^(no|nobody|no one|nil|unknown|unaffiliated|tbd|tbc)$/i;
+const PARENTHESES_PATTERN = /[(（][^()（）\n]*[)）]/;
 const TRUE_PATTERN = /^(yes|y|true|1|alive|living|✓|✔)$/i;
 const FALSE_PATTERN = /^(no|n|false|0|dead|deceased)$/i;
 /** Excludes three zeros, because "1.000" is one thousand in many countries. */
@@ -30,16 +32,29 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 /** Returns whether `text` is empty or a word for "no value", such as "None" or "n/a". */
-export function isPlaceholder(text: string): boolean {
-  return PLACEHOLDER_PATTERN.test(text);
+export function isEmptyValue(text: string): boolean {
+  return EMPTY_VALUE_PATTERN.test(text) || NOT_A_NUMBER_PATTERN.test(text);
 }
 
-/** Returns the values that one cell lists, without placeholders. */
+/** Also covers words such as "Nobody", which name no entry but are valid as an alias or a tag. */
+export function isPlaceholderName(text: string): boolean {
+  return isEmptyValue(text) || PLACEHOLDER_NAME_PATTERN.test(text);
+}
+
+/** Returns a function that splits text at each character of `separators` outside parentheses. */
+export function createSplitter(separators: string): (text: string) => string[] {
+  const partPattern = new RegExp(
+    `(?:${PARENTHESES_PATTERN.source}|[^${separators}][^${separators}(（]*)+`,
+    'g',
+  );
+  return (text) => (text.match(partPattern) ?? []).map(collapseWhitespace);
+}
+
+const splitAtListSeparators = createSplitter(',;|\n，；、');
+
+/** Returns the aliases or tags that one cell lists, without empty values. */
 export function splitList(text: string): string[] {
-  return text
-    .split(LIST_SEPARATOR_PATTERN)
-    .map(collapseWhitespace)
-    .filter((value) => !isPlaceholder(value));
+  return splitAtListSeparators(text).filter((value) => !isEmptyValue(value));
 }
 
 function parseIntegerInRange(text: string, minimum: number, maximum: number): number | null {
