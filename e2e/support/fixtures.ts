@@ -8,7 +8,7 @@ import { Touchscreen } from './Touchscreen';
 interface Fixtures {
   app: PreviewApp;
   touch: Touchscreen;
-  /** Writes `screenshots/<project>/<name>.png` and checks the screen with axe. */
+  /** Writes `screenshots/<project>/<name>.png` and checks accessibility and target sizes. */
   captureScreen: (name: string) => Promise<void>;
   cdpSession: CDPSession;
 }
