@@ -27,7 +27,8 @@ export function ScreenHeader({
   right,
 }: ScreenHeaderProps): ReactElement {
   const { tw } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_SCREEN_WIDTH * Math.min(fontScale, BAR_FONT_SCALE_LIMIT);
   const [leftWidth, setLeftWidth] = useState(0);
   const [rightWidth, setRightWidth] = useState(0);
   return (
