@@ -4,16 +4,21 @@ import type { ReactElement } from 'react';
 import { Button } from '../src/shared/components/Button';
 import { EmptyState } from '../src/shared/components/EmptyState';
 import { IconBadge } from '../src/shared/components/IconBadge';
+import { useAnnouncement } from '../src/shared/hooks/useAnnouncement';
 import { Screen } from '../src/shared/layout/Screen';
 import { ScreenScrollView } from '../src/shared/layout/ScreenScrollView';
 
+const TITLE = 'Something went wrong';
+
 export function ErrorScreen({ onReset }: { onReset: () => void }): ReactElement {
+  useAnnouncement(TITLE);
+
   return (
     <Screen title="Realmfolio" isTitleLarge left={null}>
       <ScreenScrollView>
         <EmptyState
           illustration={<IconBadge icon={LifeBuoy} tone="primary" size={88} />}
-          title="Something went wrong"
+          title={TITLE}
           message="That screen couldn’t be shown. Everything you saved is still on this device."
         >
           <Button label="Back to your worlds" variant="primary" onPress={onReset} />

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
+import { ErrorState } from '../../shared/components/ErrorState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { LoadingState } from '../../shared/components/LoadingState';
 import { Screen } from '../../shared/layout/Screen';
@@ -24,19 +24,16 @@ async function listCurrentSnapshots(
 
 export function RestorePointsScreen(): ReactElement {
   const { state, retry } = useSnapshotQuery(listCurrentSnapshots, useWorld().id);
-  const retryButton = <Button label="Try again" variant="primary" onPress={retry} />;
   return (
     <Screen title="Restore points">
       <ScreenScrollView>
         {state.status === 'loading' && <LoadingState label="Finding restore points" />}
         {state.status === 'failed' && (
-          <EmptyState
-            illustration={<IconBadge icon={TriangleAlert} tone="warning" size={72} />}
+          <ErrorState
             title="Restore points couldn’t be listed"
             message="Your world hasn’t been changed."
-          >
-            {retryButton}
-          </EmptyState>
+            onRetry={retry}
+          />
         )}
         {state.status === 'loaded' && state.result.length === 0 && (
           <EmptyState
@@ -44,7 +41,7 @@ export function RestorePointsScreen(): ReactElement {
             title="No restore points yet"
             message="Realmfolio couldn’t save one. Free up some storage, then try again."
           >
-            {retryButton}
+            <Button label="Try again" variant="primary" onPress={retry} />
           </EmptyState>
         )}
         {state.status === 'loaded' && state.result.length > 0 && (

@@ -29,5 +29,10 @@ export function useWorldSummaries(): { listing: WorldListing; retry: () => void 
     );
   }, [isFocused, hasOverlay, retryCount, repository, logError]);
 
-  return { listing, retry: () => setRetryCount(retryCount + 1) };
+  function retry(): void {
+    setListing({ status: 'loading' });
+    setRetryCount(retryCount + 1);
+  }
+
+  return { listing, retry };
 }

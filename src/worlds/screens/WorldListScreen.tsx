@@ -2,13 +2,12 @@ import Compass from 'lucide-react-native/icons/compass';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../shared/components/Button';
 import { CardFan } from '../../shared/components/CardFan';
 import { EmptyState } from '../../shared/components/EmptyState';
-import { IconBadge } from '../../shared/components/IconBadge';
+import { ErrorState } from '../../shared/components/ErrorState';
 import { IconButton } from '../../shared/components/IconButton';
 import { LoadingState } from '../../shared/components/LoadingState';
 import { TextButton } from '../../shared/components/TextButton';
@@ -68,13 +67,11 @@ export function WorldListScreen({
       <ScreenScrollView>
         {listing.status === 'loading' && <LoadingState label="Finding your worlds" />}
         {listing.status === 'failed' && (
-          <EmptyState
-            illustration={<IconBadge icon={TriangleAlert} tone="warning" size={72} />}
+          <ErrorState
             title="Your worlds couldn’t be listed"
             message="Nothing has been changed or removed. If the device is full, free up some storage first."
-          >
-            <Button label="Try again" variant="primary" onPress={retry} />
-          </EmptyState>
+            onRetry={retry}
+          />
         )}
         {listing.status === 'loaded' && !hasWorlds && (
           <EmptyState
