@@ -8,6 +8,7 @@ export function createDefaultConditions(): DeviceConditions {
   return {
     isPermissionDenied: false,
     rejectsWrites: false,
+    rejectsListings: false,
     writeDelayMs: 0,
     readDelayMs: 0,
     availableBytes: null,
@@ -38,12 +39,25 @@ function wrapWrite<Arguments extends unknown[], Result>(
   };
 }
 
+function wrapListing<Arguments extends unknown[], Result>(
+  list: (...listArguments: Arguments) => Promise<Result>,
+  conditions: DeviceConditions,
+): (...listArguments: Arguments) => Promise<Result> {
+  return async (...listArguments) => {
+    if (conditions.rejectsListings) {
+      throw new Error('listing failed: EIO (Input/output error)');
+    }
+    return list(...listArguments);
+  };
+}
+
 export function wrapKeyValueStore(
   store: KeyValueStore,
   conditions: DeviceConditions,
 ): KeyValueStore {
   return {
     ...store,
+    getAllKeys: wrapListing(store.getAllKeys, conditions),
     setItem: wrapWrite(store.setItem, conditions),
     async getItem(key) {
       await waitForDelay(() => conditions.readDelayMs);
@@ -55,6 +69,7 @@ export function wrapKeyValueStore(
 export function wrapFileStore(store: FileStore, conditions: DeviceConditions): FileStore {
   return {
     ...store,
+    listNames: wrapListing(store.listNames, conditions),
     writeText: wrapWrite(store.writeText, conditions),
     openForWriting: wrapWrite(store.openForWriting, conditions),
     copyFromUri: wrapWrite(store.copyFromUri, conditions),

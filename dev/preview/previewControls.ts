@@ -5,6 +5,8 @@ import type { BlobFileStore } from './blobFileStore';
 export interface DeviceConditions {
   isPermissionDenied: boolean;
   rejectsWrites: boolean;
+  /** Rejects each listing of the key-value store's keys or of a directory. */
+  rejectsListings: boolean;
   /** Delay of each key-value write and each file write. */
   writeDelayMs: number;
   /** Delay of each key-value read. */

@@ -30,6 +30,11 @@ test('sample chart', async ({ app, page, touch, captureScreen }) => {
   await expect(chart.getElement('Maren Voss, aged 40')).toBeVisible();
   await captureScreen('chart-year');
 
+  await page.getByRole('button', { name: /Type a year$/ }).tap();
+  await expect(page.getByRole('button', { name: 'Show year' })).toBeVisible();
+  await captureScreen('year-dialog');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+
   await chart.focusOn('Maren Voss');
   await expect(chart.getElement('Aldric IV')).toBeHidden();
   await captureScreen('chart-focus');

@@ -33,7 +33,12 @@ test('import of characters', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Choose a file' }).waitFor();
   await captureScreen('import-start');
 
+  await app.setConditions({ writeDelayMs: 60_000 });
   await chooseSpreadsheet(app, page, CAST_CSV);
+  await page.getByRole('dialog', { name: 'Reading your file' }).waitFor();
+  await captureScreen('import-progress');
+
+  await app.setConditions({ writeDelayMs: 0 });
   await page.getByRole('button', { name: 'Name: Name' }).waitFor();
   await captureScreen('import-mapping');
 

@@ -87,6 +87,20 @@ test('no restore points', async ({ app, page, captureScreen }) => {
   await captureScreen('restore-points-empty');
 });
 
+test('restore points that fail to load', async ({ app, page, captureScreen }) => {
+  await app.launch({ worlds: [WORLD] });
+  await app.storage.removeFile('snapshots');
+  await app.setConditions({ writeDelayMs: 60_000 });
+  await app.openWorld(WORLD.name);
+  await tapButtons(page, 'World settings', /^Restore points/);
+  await page.getByRole('progressbar', { name: 'Finding restore points' }).waitFor();
+  await captureScreen('restore-points-loading');
+
+  await app.setConditions({ writeDelayMs: 0, rejectsListings: true });
+  await page.getByText('Restore points couldn’t be listed').waitFor();
+  await captureScreen('restore-points-listing-error');
+});
+
 test('world recovery', async ({ app, page, captureScreen }) => {
   const cardName = `Open ${WORLD.name}`;
   await app.launch({ worlds: [WORLD], files: IMAGE_FILES, values: { [TEST_ROOT_KEY]: '{' } });

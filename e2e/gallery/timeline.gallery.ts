@@ -58,6 +58,30 @@ test('a life with no years', async ({ app, page, captureScreen }) => {
   await captureScreen('entry-timeline-empty');
 });
 
+test('history of a deleted entry', async ({ app, page, captureScreen }) => {
+  await app.launchInWorld(buildWorld({ characters: [buildCharacter({ startYear: 120 })] }));
+  await page.getByRole('button', { name: /^Maren Voss/ }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Show on timeline' }).click();
+  await page.getByRole('button', { name: /^Summary of 120/ }).click();
+  await page
+    .getByRole('button', { name: /^Maren Voss/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(page.getByText('A quiet year')).toBeVisible();
+  await captureScreen('year-summary-empty');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'This entry was deleted' })).toBeVisible();
+  await captureScreen('entry-timeline-deleted');
+});
+
 test('timeline at its limits', async ({ app, page, captureScreen }) => {
   const world = buildWorld({
     yearLabel: 'After the Long Night',

@@ -88,6 +88,26 @@ test('longest world name', async ({ app, page, captureScreen }) => {
   await captureScreen('world-settings-missing-cover');
 });
 
+test('world list that fails to load', async ({ app, page, captureScreen }) => {
+  await app.setConditions({ rejectsListings: true });
+  await app.launch({ worlds: [buildWorld()] });
+  await expect(page.getByText('Your worlds couldn’t be listed')).toBeVisible();
+  await captureScreen('worlds-listing-error');
+
+  await app.setConditions({ rejectsListings: false, readDelayMs: 60_000 });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Finding your worlds' })).toBeVisible();
+  await captureScreen('worlds-loading');
+});
+
+test('render error', async ({ app, page, captureScreen }) => {
+  // Formatting the edit time of the world throws for an invalid clock.
+  await app.setTime(Number.NaN);
+  await app.launch({ worlds: [buildWorld()] });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen('error-boundary');
+});
+
 test('app settings', async ({ app, page, captureScreen }) => {
   await app.launch();
   await page.getByRole('button', { name: 'Settings' }).click();
