@@ -9,10 +9,10 @@ import {
 import { Button } from '../../shared/components/Button';
 import { ButtonRow } from '../../shared/components/ButtonRow';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { showToast } from '../../shared/overlay/showToast';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { RelationshipSheet } from '../../shared/relationships/RelationshipSheet';
 import { useAppNavigation } from '../../shared/state/appContext';
+import { useUndoableUpdate } from '../../shared/state/useUndoableUpdate';
 import { useWorldUpdate, type SaveResult } from '../../shared/state/useWorldUpdate';
 
 export interface FindingProps {
@@ -22,6 +22,7 @@ export interface FindingProps {
 
 export function FindingActions({ finding, status }: FindingProps): ReactElement {
   const updateWorld = useWorldUpdate();
+  const updateWithUndo = useUndoableUpdate();
   const { push } = useAppNavigation();
   const showOverlay = useOverlay();
 
@@ -29,16 +30,12 @@ export function FindingActions({ finding, status }: FindingProps): ReactElement 
     return updateWorld((world) => markFindingToReview(world, finding));
   }
 
-  async function markIntended(): Promise<void> {
-    const result = await updateWorld((world, { createId }) =>
-      markFindingIntended(world, finding, createId),
-    );
-    if (result.isSaved) {
-      showToast({
-        message: `Marked as intended for ${finding.subject.name}`,
-        action: { label: 'Undo', onPress: markToReview },
-      });
-    }
+  function markIntended(): Promise<SaveResult> {
+    return updateWithUndo({
+      message: `Marked as intended for ${finding.subject.name}`,
+      apply: (world, { createId }) => markFindingIntended(world, finding, createId),
+      revert: (world) => markFindingToReview(world, finding),
+    });
   }
 
   function openEditor(): void {
