@@ -6,13 +6,11 @@ import * as z from 'zod';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { nameSchema } from '../../domain/schemas/fieldSchemas';
 import { mapSchema } from '../../domain/schemas/mapSchemas';
-import { Button } from '../../shared/components/Button';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
+import { FormSheet } from '../../shared/forms/FormSheet';
 import { FormTextField } from '../../shared/forms/FormTextField';
+import { useSaveResultHandler } from '../../shared/forms/useSaveResultHandler';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { Sheet } from '../../shared/overlay/Sheet';
-import { useGuardedClose } from '../../shared/overlay/useGuardedClose';
-import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
 import { useAppNavigation, useServices } from '../../shared/state/appContext';
 import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
 import { addMap } from '../utils/mapMutations';
@@ -31,7 +29,6 @@ export function NewMapSheet(): ReactElement {
   const { createId } = useServices();
   const updateWorld = useWorldUpdate();
   const navigation = useAppNavigation();
-  const { close } = useCurrentOverlay();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: '', image: null },
@@ -41,36 +38,26 @@ export function NewMapSheet(): ReactElement {
     name: 'image',
   }).field;
   const { isDirty, errors } = useFormState({ control });
-  const dismiss = useGuardedClose(isDirty);
+  const closeIfSaved = useSaveResultHandler(setError);
 
   const submission = useAsyncAction(
     handleSubmit(async ({ name, image }) => {
       const mapId = createId();
       const result = await updateWorld((world) => addMap(world, { id: mapId, name, ...image }));
+      closeIfSaved(result);
       if (result.isSaved) {
-        close();
         navigation.push('MapView', { mapId });
-      } else {
-        setError('root', { message: result.message });
       }
     }),
   );
 
   return (
-    <Sheet
+    <FormSheet
       title="New map"
-      onDismiss={dismiss}
-      actions={
-        <>
-          <Button label="Cancel" onPress={dismiss} />
-          <Button
-            label="Save map"
-            variant="primary"
-            isBusy={submission.isPending}
-            onPress={submission.run}
-          />
-        </>
-      }
+      submitLabel="Save map"
+      isDirty={isDirty}
+      isBusy={submission.isPending}
+      onSubmit={submission.run}
     >
       <FormTextField
         control={control}
@@ -82,6 +69,6 @@ export function NewMapSheet(): ReactElement {
       />
       <MapImageField image={pickedImage} error={errors.image?.message} onPick={setImage} />
       <FieldMessage message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,17 +8,16 @@ import { Text } from 'react-native';
 import { MAX_PIN_NOTE_LENGTH } from '../../domain/limits';
 import { getEntry } from '../../domain/queries/entryQueries';
 import { PINNABLE_ENTRY_TYPES, pinSchema, type Pin } from '../../domain/schemas/mapSchemas';
-import { Button } from '../../shared/components/Button';
 import { CardList } from '../../shared/components/CardList';
 import { ListRow } from '../../shared/components/ListRow';
 import { MenuList } from '../../shared/components/MenuList';
 import { EntryPickerSheet } from '../../shared/entries/EntryPickerSheet';
 import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
+import { FormSheet } from '../../shared/forms/FormSheet';
 import { FormTextField } from '../../shared/forms/FormTextField';
+import { useSaveResultHandler } from '../../shared/forms/useSaveResultHandler';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { Sheet } from '../../shared/overlay/Sheet';
-import { useGuardedClose } from '../../shared/overlay/useGuardedClose';
 import { useCurrentOverlay, useOverlay } from '../../shared/overlay/useOverlay';
 import { useUndoableUpdate } from '../../shared/state/useUndoableUpdate';
 import { useWorld } from '../../shared/state/useWorld';
@@ -52,17 +51,15 @@ export function PinSheet({ pin, onSave, onMove, onRemove }: PinSheetProps): Reac
     defaultValues: { note: pin.note },
   });
   const { isDirty, errors } = useFormState({ control });
-  const dismiss = useGuardedClose(isDirty || entry.id !== pin.entityId);
+  const closeIfSaved = useSaveResultHandler(setError);
 
   const submission = useAsyncAction((onSaved?: () => void) =>
     handleSubmit(async ({ note }) => {
       const editedPin = { ...pin, entityType: entry.type, entityId: entry.id, note: note.trim() };
       const result = await updateWorld((current) => putPin(current, editedPin));
+      closeIfSaved(result);
       if (result.isSaved) {
-        close();
         onSaved?.();
-      } else {
-        setError('root', { message: result.message });
       }
     })(),
   );
@@ -90,20 +87,12 @@ export function PinSheet({ pin, onSave, onMove, onRemove }: PinSheetProps): Reac
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={isNew ? 'New pin' : 'Edit pin'}
-      onDismiss={dismiss}
-      actions={
-        <>
-          <Button label="Cancel" onPress={dismiss} />
-          <Button
-            label="Save pin"
-            variant="primary"
-            isBusy={submission.isPending || removal.isPending}
-            onPress={() => submission.run(onSave)}
-          />
-        </>
-      }
+      submitLabel="Save pin"
+      isDirty={isDirty || entry.id !== pin.entityId}
+      isBusy={submission.isPending || removal.isPending}
+      onSubmit={() => submission.run(onSave)}
     >
       <CardList>
         <ListRow
@@ -136,6 +125,6 @@ export function PinSheet({ pin, onSave, onMove, onRemove }: PinSheetProps): Reac
           ]}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

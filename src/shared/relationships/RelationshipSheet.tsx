@@ -5,13 +5,12 @@ import { useForm, useFormState } from 'react-hook-form';
 import { MAX_RELATIONSHIP_LABEL_LENGTH } from '../../domain/limits';
 import { putRecords } from '../../domain/mutations/recordMutations';
 import type { Relationship } from '../../domain/schemas/connectionSchemas';
-import { Button } from '../components/Button';
 import { FieldMessage } from '../forms/FieldMessage';
 import { FormPeriodInputs } from '../forms/FormPeriodInputs';
+import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';
+import { useSaveResultHandler } from '../forms/useSaveResultHandler';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { Sheet } from '../overlay/Sheet';
-import { useGuardedClose } from '../overlay/useGuardedClose';
 import { useCurrentOverlay } from '../overlay/useOverlay';
 import { useServices } from '../state/appContext';
 import { useWorld } from '../state/useWorld';
@@ -50,7 +49,7 @@ export function RelationshipSheet({
     defaultValues: toFormValues(relationship ?? initialEnds),
   });
   const { isDirty, errors } = useFormState({ control });
-  const dismiss = useGuardedClose(isDirty);
+  const closeIfSaved = useSaveResultHandler(setError);
 
   function applySuggestion({ label, color }: LabelSuggestion): void {
     setValue('label', label, { shouldDirty: true, shouldValidate: true });
@@ -65,38 +64,27 @@ export function RelationshipSheet({
       setError('label', { message: conflict }, { shouldFocus: true });
       return;
     }
-    const result = await updateWorld((current) => putRecords(current, 'relationships', [record]));
-    if (result.isSaved) {
-      close();
-    } else {
-      setError('root', { message: result.message });
-    }
+    closeIfSaved(await updateWorld((current) => putRecords(current, 'relationships', [record])));
   }
 
   const submission = useAsyncAction(handleSubmit(saveRelationship));
 
   return (
-    <Sheet
+    <FormSheet
       title={relationship ? 'Edit relationship' : 'New relationship'}
-      onDismiss={dismiss}
-      actions={
-        <>
-          {relationship && (
-            <DeleteRelationshipButton
-              relationship={relationship}
-              isDisabled={submission.isPending}
-              onDeleted={close}
-            />
-          )}
-          <Button label="Cancel" onPress={dismiss} />
-          <Button
-            label={relationship ? 'Save' : 'Add relationship'}
-            variant="primary"
-            isBusy={submission.isPending}
-            onPress={submission.run}
+      submitLabel={relationship ? 'Save' : 'Add relationship'}
+      leadingAction={
+        relationship && (
+          <DeleteRelationshipButton
+            relationship={relationship}
+            isDisabled={submission.isPending}
+            onDeleted={close}
           />
-        </>
+        )
       }
+      isDirty={isDirty}
+      isBusy={submission.isPending}
+      onSubmit={submission.run}
     >
       <CharacterPairField control={control} />
       <FormTextField
@@ -119,6 +107,6 @@ export function RelationshipSheet({
         endLabel="Until (optional)"
       />
       <FieldMessage message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

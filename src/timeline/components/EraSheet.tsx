@@ -5,7 +5,6 @@ import { useForm, useFormState } from 'react-hook-form';
 import * as z from 'zod';
 
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import type { WorldMutation } from '../../domain/mutations/mutation';
 import { putRecords, removeRecords } from '../../domain/mutations/recordMutations';
 import { nameSchema } from '../../domain/schemas/fieldSchemas';
 import type { Era } from '../../domain/schemas/historySchemas';
@@ -13,13 +12,12 @@ import { toIntegerText } from '../../domain/years';
 import { requiredYearTextSchema } from '../../domain/yearView/requiredYearTextSchema';
 import { Button } from '../../shared/components/Button';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
+import { FormSheet } from '../../shared/forms/FormSheet';
 import { FormTextField } from '../../shared/forms/FormTextField';
 import { FormYearInput } from '../../shared/forms/FormYearInput';
+import { useSaveResultHandler } from '../../shared/forms/useSaveResultHandler';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { Sheet } from '../../shared/overlay/Sheet';
-import { showToast } from '../../shared/overlay/showToast';
-import { useGuardedClose } from '../../shared/overlay/useGuardedClose';
-import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
+import { useUndoableUpdate } from '../../shared/state/useUndoableUpdate';
 import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
 
 const formSchema = z.object({ name: nameSchema, startYear: requiredYearTextSchema });
@@ -27,62 +25,39 @@ const formSchema = z.object({ name: nameSchema, startYear: requiredYearTextSchem
 /** Edits or deletes `era`. Without `era`, it creates one. */
 export function EraSheet({ era }: { era?: Era }): ReactElement {
   const updateWorld = useWorldUpdate();
-  const { close } = useCurrentOverlay();
+  const updateWithUndo = useUndoableUpdate();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: era?.name ?? '', startYear: toIntegerText(era?.startYear ?? null) },
   });
   const { isDirty, errors } = useFormState({ control });
-  const dismiss = useGuardedClose(isDirty);
+  const closeIfSaved = useSaveResultHandler(setError);
 
-  async function commitChange(mutation: WorldMutation): Promise<boolean> {
-    const result = await updateWorld(mutation);
-    if (result.isSaved) {
-      close();
-    } else {
-      setError('root', { message: result.message });
-    }
-    return result.isSaved;
+  async function saveEra(values: z.output<typeof formSchema>): Promise<void> {
+    const result = await updateWorld((world, { createId }) =>
+      putRecords(world, 'eras', [{ id: era?.id ?? createId(), worldId: world.id, ...values }]),
+    );
+    closeIfSaved(result);
   }
 
-  const submission = useAsyncAction(
-    handleSubmit((values) =>
-      commitChange((world, { createId }) =>
-        putRecords(world, 'eras', [{ id: era?.id ?? createId(), worldId: world.id, ...values }]),
-      ),
-    ),
-  );
+  async function deleteEra(deletedEra: Era): Promise<void> {
+    const result = await updateWithUndo({
+      message: `Deleted ${deletedEra.name}`,
+      apply: (world) => removeRecords(world, 'eras', ({ id }) => id === deletedEra.id),
+      revert: (world) => putRecords(world, 'eras', [deletedEra]),
+    });
+    closeIfSaved(result);
+  }
 
-  const deletion = useAsyncAction(async (deletedEra: Era) => {
-    const isSaved = await commitChange((world) =>
-      removeRecords(world, 'eras', ({ id }) => id === deletedEra.id),
-    );
-    if (isSaved) {
-      showToast({
-        message: `Deleted ${deletedEra.name}`,
-        action: {
-          label: 'Undo',
-          onPress: () => updateWorld((world) => putRecords(world, 'eras', [deletedEra])),
-        },
-      });
-    }
-  });
+  const submission = useAsyncAction(handleSubmit(saveEra));
+  const deletion = useAsyncAction(deleteEra);
 
   return (
-    <Sheet
+    <FormSheet
       title={era ? 'Edit era' : 'New era'}
-      onDismiss={dismiss}
-      actions={
-        <>
-          <Button label="Cancel" onPress={dismiss} />
-          <Button
-            label="Save"
-            variant="primary"
-            isBusy={submission.isPending}
-            onPress={submission.run}
-          />
-        </>
-      }
+      isDirty={isDirty}
+      isBusy={submission.isPending}
+      onSubmit={submission.run}
     >
       <FormTextField
         control={control}
@@ -111,6 +86,6 @@ export function EraSheet({ era }: { era?: Era }): ReactElement {
           onPress={() => deletion.run(era)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,14 +7,12 @@ import { MAX_NAME_LENGTH, MAX_YEAR_LABEL_LENGTH } from '../../domain/limits';
 import { updateWorldDetails } from '../../domain/mutations/worldMutations';
 import { nameSchema, yearLabelSchema, yearTextSchema } from '../../domain/schemas/fieldSchemas';
 import { toIntegerText } from '../../domain/years';
-import { Button } from '../../shared/components/Button';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
+import { FormSheet } from '../../shared/forms/FormSheet';
 import { FormTextField } from '../../shared/forms/FormTextField';
 import { FormYearInput } from '../../shared/forms/FormYearInput';
+import { useSaveResultHandler } from '../../shared/forms/useSaveResultHandler';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
-import { Sheet } from '../../shared/overlay/Sheet';
-import { useGuardedClose } from '../../shared/overlay/useGuardedClose';
-import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
 import { useWorld } from '../../shared/state/useWorld';
 import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
 
@@ -33,40 +31,25 @@ export function WorldDetailsSheet({
 }): ReactElement {
   const { name, yearLabel, currentYear } = useWorld();
   const updateWorld = useWorldUpdate();
-  const { close } = useCurrentOverlay();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name, yearLabel, currentYear: toIntegerText(currentYear) },
   });
   const { isDirty, errors } = useFormState({ control });
-  const dismiss = useGuardedClose(isDirty);
+  const closeIfSaved = useSaveResultHandler(setError);
 
   const submission = useAsyncAction(
     handleSubmit(async (details) => {
-      const result = await updateWorld((world) => updateWorldDetails(world, details));
-      if (result.isSaved) {
-        close();
-      } else {
-        setError('root', { message: result.message });
-      }
+      closeIfSaved(await updateWorld((world) => updateWorldDetails(world, details)));
     }),
   );
 
   return (
-    <Sheet
+    <FormSheet
       title="About this world"
-      onDismiss={dismiss}
-      actions={
-        <>
-          <Button label="Cancel" onPress={dismiss} />
-          <Button
-            label="Save"
-            variant="primary"
-            isBusy={submission.isPending}
-            onPress={submission.run}
-          />
-        </>
-      }
+      isDirty={isDirty}
+      isBusy={submission.isPending}
+      onSubmit={submission.run}
     >
       <FormTextField
         control={control}
@@ -92,6 +75,6 @@ export function WorldDetailsSheet({
         autoFocus={focusedField === 'currentYear'}
       />
       <FieldMessage message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,14 +5,12 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { MAX_ROLE_LENGTH } from '../../../domain/limits';
 import { toIntegerText } from '../../../domain/years';
-import { Button } from '../../../shared/components/Button';
 import { TextButton } from '../../../shared/components/TextButton';
 import { FieldMessage } from '../../../shared/forms/FieldMessage';
 import { FormPeriodInputs } from '../../../shared/forms/FormPeriodInputs';
+import { FormSheet } from '../../../shared/forms/FormSheet';
 import { FormTextField } from '../../../shared/forms/FormTextField';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { DiscardDialog } from '../../../shared/overlay/DiscardDialog';
-import { Sheet } from '../../../shared/overlay/Sheet';
 import { showToast } from '../../../shared/overlay/showToast';
 import { useCurrentOverlay, useOverlay } from '../../../shared/overlay/useOverlay';
 import { useServices } from '../../../shared/state/appContext';
@@ -71,19 +69,6 @@ export function MembershipSheet({ form, connection, target }: MembershipProps): 
     [subscribe, form, connection],
   );
 
-  function discardDetails(): void {
-    form.setValue('connections', previousChanges, AS_EDIT);
-    close();
-  }
-
-  function dismiss(): void {
-    if (isDirty) {
-      showOverlay(<DiscardDialog onDiscard={discardDetails} />);
-    } else {
-      discardDetails();
-    }
-  }
-
   function applyDetails(details: Omit<Connection, 'id' | 'targetId'>): void {
     writeConnection(form, { ...connection, ...details });
     close();
@@ -102,15 +87,12 @@ export function MembershipSheet({ form, connection, target }: MembershipProps): 
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={target.name}
-      onDismiss={dismiss}
-      actions={
-        <>
-          <Button label="Cancel" onPress={dismiss} />
-          <Button label="Done" variant="primary" onPress={submission.run} />
-        </>
-      }
+      submitLabel="Done"
+      isDirty={isDirty}
+      onSubmit={submission.run}
+      onDiscard={() => form.setValue('connections', previousChanges, AS_EDIT)}
     >
       <FormTextField
         control={control}
@@ -129,6 +111,6 @@ export function MembershipSheet({ form, connection, target }: MembershipProps): 
       />
       <FieldMessage isWarning message={warning} />
       <TextButton label="Add another role or period" icon={Plus} onPress={rejoining.run} />
-    </Sheet>
+    </FormSheet>
   );
 }
