@@ -2,30 +2,21 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../shared/components/Button';
 import { LoadingState } from '../../shared/components/LoadingState';
+import { useAsyncQuery } from '../../shared/hooks/useAsyncQuery';
 import { Dialog } from '../../shared/overlay/Dialog';
 import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
 import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
-import type {
-  SnapshotSummary,
-  WorldRepository,
-  WorldSummary,
-} from '../../storage/worldRepositoryTypes';
-import { useSnapshotQuery } from '../hooks/useSnapshotQuery';
+import { useRepository } from '../../shared/state/appContext';
+import type { WorldSummary } from '../../storage/worldRepositoryTypes';
 import { RecoveryOfferDialog } from './RecoveryOfferDialog';
 
 const TITLE = 'This world couldn’t be opened';
 
-function findValidSnapshot(
-  repository: WorldRepository,
-  worldId: string,
-): Promise<SnapshotSummary | null> {
-  return repository.findValidSnapshot(worldId);
-}
-
 /** Looks for a valid snapshot of a missing or unreadable world, and offers it. */
 export function RecoveryDialog({ summary }: { summary: WorldSummary }): ReactElement {
   const { close } = useCurrentOverlay();
-  const { state } = useSnapshotQuery(findValidSnapshot, summary.id);
+  const repository = useRepository();
+  const { state } = useAsyncQuery(() => repository.findValidSnapshot(summary.id));
 
   if (state.status === 'loading') {
     return (

@@ -6,12 +6,13 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { ErrorState } from '../../shared/components/ErrorState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { LoadingState } from '../../shared/components/LoadingState';
+import { useAsyncQuery } from '../../shared/hooks/useAsyncQuery';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { useRepository } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import type { SnapshotSummary, WorldRepository } from '../../storage/worldRepositoryTypes';
 import { SnapshotList } from '../components/SnapshotList';
-import { useSnapshotQuery } from '../hooks/useSnapshotQuery';
 
 /** Writes a pending snapshot first, so that none of the listed ones is pruned while it is shown. */
 async function listCurrentSnapshots(
@@ -23,7 +24,9 @@ async function listCurrentSnapshots(
 }
 
 export function RestorePointsScreen(): ReactElement {
-  const { state, retry } = useSnapshotQuery(listCurrentSnapshots, useWorld().id);
+  const repository = useRepository();
+  const worldId = useWorld().id;
+  const { state, retry } = useAsyncQuery(() => listCurrentSnapshots(repository, worldId));
   return (
     <Screen title="Restore points">
       <ScreenScrollView>

@@ -13,14 +13,15 @@ import { LoadingState } from '../../shared/components/LoadingState';
 import { TextButton } from '../../shared/components/TextButton';
 import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import type { AsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useAsyncQuery } from '../../shared/hooks/useAsyncQuery';
+import { useIsScreenUncovered } from '../../shared/hooks/useIsScreenUncovered';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenFooter } from '../../shared/layout/ScreenFooter';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useOverlay } from '../../shared/overlay/useOverlay';
-import { useAppNavigation } from '../../shared/state/appContext';
+import { useAppNavigation, useRepository } from '../../shared/state/appContext';
 import { CreateWorldDialog } from '../components/CreateWorldDialog';
 import { WorldGrid, type LoadFailureHandler } from '../components/WorldGrid';
-import { useWorldSummaries } from '../hooks/useWorldSummaries';
 
 interface WorldListScreenProps {
   /** Shown above the worlds. */
@@ -38,8 +39,10 @@ export function WorldListScreen({
 }: WorldListScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const showOverlay = useOverlay();
-  const { listing, retry } = useWorldSummaries();
-  const summaries = listing.status === 'loaded' ? listing.summaries : [];
+  const repository = useRepository();
+  const isUncovered = useIsScreenUncovered();
+  const { state: listing, retry } = useAsyncQuery(() => repository.listWorlds(), isUncovered);
+  const summaries = listing.status === 'loaded' ? listing.result : [];
   const hasWorlds = summaries.length > 0;
 
   const createButton = (
