@@ -2,11 +2,10 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
 import { Button } from '../src/shared/components/Button';
-import { EmptyState } from '../src/shared/components/EmptyState';
 import { IconBadge } from '../src/shared/components/IconBadge';
 import { useAnnouncement } from '../src/shared/hooks/useAnnouncement';
+import { EmptyPage } from '../src/shared/layout/EmptyPage';
 import { Screen } from '../src/shared/layout/Screen';
-import { ScreenScrollView } from '../src/shared/layout/ScreenScrollView';
 
 const TITLE = 'Something went wrong';
 
@@ -15,15 +14,13 @@ export function ErrorScreen({ onReset }: { onReset: () => void }): ReactElement 
 
   return (
     <Screen title="Realmfolio" isTitleLarge left={null}>
-      <ScreenScrollView>
-        <EmptyState
-          illustration={<IconBadge icon={LifeBuoy} tone="primary" size={88} />}
-          title={TITLE}
-          message="That screen couldn’t be shown. Everything you saved is still on this device."
-        >
-          <Button label="Back to your worlds" variant="primary" onPress={onReset} />
-        </EmptyState>
-      </ScreenScrollView>
+      <EmptyPage
+        illustration={<IconBadge icon={LifeBuoy} tone="primary" size={88} />}
+        title={TITLE}
+        message="That screen couldn’t be shown. Everything you saved is still on this device."
+      >
+        <Button label="Back to your worlds" variant="primary" onPress={onReset} />
+      </EmptyPage>
     </Screen>
   );
 }

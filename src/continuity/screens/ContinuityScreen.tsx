@@ -13,7 +13,6 @@ import { CardFan } from '../../shared/components/CardFan';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { SegmentedControl } from '../../shared/components/SegmentedControl';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import { BackButton } from '../../shared/layout/BackButton';
 import { PageBlock } from '../../shared/layout/PageBlock';
 import { Screen } from '../../shared/layout/Screen';
@@ -27,9 +26,9 @@ const EMPTY_STATES: Record<FindingStatus, ReactElement> = {
     <EmptyState
       illustration={
         <CardFan
-          left={{ icon: ENTRY_ICONS.character, accent: 'character' }}
+          left="character"
           center={{ icon: CircleCheck, accent: 'organisation' }}
-          right={{ icon: ENTRY_ICONS.event, accent: 'event' }}
+          right="event"
         />
       }
       title="All clear"

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 
 import { restoreFromTrash } from '../../domain/trash/restoreFromTrash';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
@@ -24,27 +23,25 @@ export function MissingEntry({ entryId }: { entryId: string }): ReactElement {
   );
   return (
     <Screen right={<HubButton />}>
-      <ScreenScrollView>
-        <EmptyState
-          illustration={<IconBadge icon={Trash} size={64} />}
-          title="This entry was deleted"
-          message={
-            deletedEntry
-              ? `${deletedEntry.name} is in Recently deleted, and can come back with every connection.`
-              : 'It’s no longer part of this world.'
-          }
-        >
-          {deletedEntry && (
-            <Button
-              label="Restore"
-              variant="primary"
-              isBusy={restoration.isPending}
-              onPress={restoration.run}
-            />
-          )}
-          <Button label="Go back" onPress={goBack} />
-        </EmptyState>
-      </ScreenScrollView>
+      <EmptyPage
+        illustration={<IconBadge icon={Trash} size={64} />}
+        title="This entry was deleted"
+        message={
+          deletedEntry
+            ? `${deletedEntry.name} is in Recently deleted, and can come back with every connection.`
+            : 'It’s no longer part of this world.'
+        }
+      >
+        {deletedEntry && (
+          <Button
+            label="Restore"
+            variant="primary"
+            isBusy={restoration.isPending}
+            onPress={restoration.run}
+          />
+        )}
+        <Button label="Go back" onPress={goBack} />
+      </EmptyPage>
     </Screen>
   );
 }

@@ -2,24 +2,21 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 
 import type { Size } from '../../domain/geometry';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { StoredImage } from '../../shared/images/StoredImage';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { useTheme } from '../../shared/theme/useTheme';
 import { ZoomableImage } from './ZoomableImage';
 
 function MissingImageState(): ReactElement {
   return (
-    <ScreenScrollView>
-      <EmptyState
-        illustration={<IconBadge icon={ImageOff} size={64} />}
-        title="This image is missing"
-        message="Go back and choose it again."
-      />
-    </ScreenScrollView>
+    <EmptyPage
+      illustration={<IconBadge icon={ImageOff} size={64} />}
+      title="This image is missing"
+      message="Go back and choose it again."
+    />
   );
 }
 

@@ -6,9 +6,7 @@ import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import type { EntryType } from '../../domain/schemas/entrySchemas';
 import { Button } from '../../shared/components/Button';
 import { CardFan } from '../../shared/components/CardFan';
-import { EmptyState } from '../../shared/components/EmptyState';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { useAppNavigation } from '../../shared/state/appContext';
 
 const MESSAGES: Record<EntryType, string> = {
@@ -23,24 +21,22 @@ export function EmptyEntryList({ type }: { type: EntryType }): ReactElement {
   const navigation = useAppNavigation();
   const { label, pluralLabel } = ENTRY_TYPE_DEFINITIONS[type];
   return (
-    <ScreenScrollView>
-      <EmptyState
-        illustration={<CardFan center={{ icon: ENTRY_ICONS[type], accent: type }} />}
-        title={`No ${pluralLabel.toLowerCase()} yet`}
-        message={MESSAGES[type]}
-      >
-        <Button
-          label={`Add ${label.toLowerCase()}`}
-          icon={Plus}
-          variant="primary"
-          onPress={() => navigation.push('EntryEditor', { type })}
-        />
-        <Button
-          label="Import a spreadsheet"
-          icon={Table}
-          onPress={() => navigation.push('SpreadsheetImport', { type })}
-        />
-      </EmptyState>
-    </ScreenScrollView>
+    <EmptyPage
+      illustration={<CardFan center={type} />}
+      title={`No ${pluralLabel.toLowerCase()} yet`}
+      message={MESSAGES[type]}
+    >
+      <Button
+        label={`Add ${label.toLowerCase()}`}
+        icon={Plus}
+        variant="primary"
+        onPress={() => navigation.push('EntryEditor', { type })}
+      />
+      <Button
+        label="Import a spreadsheet"
+        icon={Table}
+        onPress={() => navigation.push('SpreadsheetImport', { type })}
+      />
+    </EmptyPage>
   );
 }

@@ -4,12 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { listWorldTags } from '../../domain/tags/tagQueries';
 import { foldText, formatCount } from '../../domain/text';
 import { CardFan } from '../../shared/components/CardFan';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { NoMatches } from '../../shared/entries/NoMatches';
 import { SearchField } from '../../shared/forms/SearchField';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { PageBlock } from '../../shared/layout/PageBlock';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { VirtualList } from '../../shared/layout/VirtualList';
 import { useWorld } from '../../shared/state/useWorld';
 import { TagRow } from './TagRow';
@@ -22,19 +21,17 @@ export function TagsScreen(): ReactElement {
   if (tags.length === 0) {
     return (
       <Screen title="Tags">
-        <ScreenScrollView>
-          <EmptyState
-            illustration={
-              <CardFan
-                left={{ icon: Tag, accent: 'location' }}
-                center={{ icon: Tag, accent: 'item' }}
-                right={{ icon: Tag, accent: 'character' }}
-              />
-            }
-            title="No tags yet"
-            message="Add tags while you edit an entry, then filter the lists, the timeline and the chart by them."
-          />
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={
+            <CardFan
+              left={{ icon: Tag, accent: 'location' }}
+              center={{ icon: Tag, accent: 'item' }}
+              right={{ icon: Tag, accent: 'character' }}
+            />
+          }
+          title="No tags yet"
+          message="Add tags while you edit an entry, then filter the lists, the timeline and the chart by them."
+        />
       </Screen>
     );
   }

@@ -5,9 +5,8 @@ import { Text } from 'react-native';
 import type { EntryType } from '../../domain/schemas/entrySchemas';
 import { formatCount } from '../../domain/text';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useTheme } from '../../shared/theme/useTheme';
 import { MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../importLimits';
 import { ExampleTable } from './ExampleTable';
@@ -23,21 +22,19 @@ export function FileStep({ type, onChooseFile }: FileStepProps): ReactElement {
   const { tw } = useTheme();
   return (
     <Screen title="Import">
-      <ScreenScrollView>
-        <EmptyState
-          illustration={<ExampleTable type={type} />}
-          title="Bring in a spreadsheet"
-          message="Each row becomes an entry or a relationship. Save your sheet as “CSV UTF-8”, and you’ll see a preview before anything is added."
-        >
-          <Button
-            label="Choose a file"
-            icon={FileSpreadsheet}
-            variant="primary"
-            onPress={onChooseFile}
-          />
-          <Text style={tw`type-caption text-center`}>{LIMITS_TEXT}</Text>
-        </EmptyState>
-      </ScreenScrollView>
+      <EmptyPage
+        illustration={<ExampleTable type={type} />}
+        title="Bring in a spreadsheet"
+        message="Each row becomes an entry or a relationship. Save your sheet as “CSV UTF-8”, and you’ll see a preview before anything is added."
+      >
+        <Button
+          label="Choose a file"
+          icon={FileSpreadsheet}
+          variant="primary"
+          onPress={onChooseFile}
+        />
+        <Text style={tw`type-caption text-center`}>{LIMITS_TEXT}</Text>
+      </EmptyPage>
     </Screen>
   );
 }

@@ -7,12 +7,10 @@ import { groupBy } from '../../domain/groupBy';
 import { compareByName } from '../../domain/nameOrder';
 import { Button } from '../../shared/components/Button';
 import { CardFan } from '../../shared/components/CardFan';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconButton } from '../../shared/components/IconButton';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { MenuButton } from '../../shared/layout/MenuButton';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
 import { VirtualList } from '../../shared/layout/VirtualList';
 import { useOverlay } from '../../shared/overlay/useOverlay';
@@ -34,21 +32,15 @@ export function MapListScreen(): ReactElement {
   if (maps.length === 0) {
     return (
       <Screen title="Maps" left={<MenuButton />}>
-        <ScreenScrollView>
-          <EmptyState
-            illustration={
-              <CardFan
-                left={{ icon: ENTRY_ICONS.location, accent: 'location' }}
-                center={{ icon: MapIcon, accent: 'map' }}
-                right={{ icon: ENTRY_ICONS.event, accent: 'event' }}
-              />
-            }
-            title="No maps yet"
-            message="Add a picture of a continent, a city or a dungeon, then pin your characters, events and locations on it."
-          >
-            <Button label="Add map" icon={Plus} variant="primary" onPress={showNewMapSheet} />
-          </EmptyState>
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={
+            <CardFan left="location" center={{ icon: MapIcon, accent: 'map' }} right="event" />
+          }
+          title="No maps yet"
+          message="Add a picture of a continent, a city or a dungeon, then pin your characters, events and locations on it."
+        >
+          <Button label="Add map" icon={Plus} variant="primary" onPress={showNewMapSheet} />
+        </EmptyPage>
       </Screen>
     );
   }

@@ -3,10 +3,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 
 import { findMap } from '../../domain/queries/mapQueries';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { useWorld } from '../../shared/state/useWorld';
 import { MapView } from '../components/MapView';
@@ -22,13 +21,11 @@ export function MapViewScreen({ route }: StackScreenProps<'MapView'>): ReactElem
   if (!map) {
     return (
       <Screen title="Map">
-        <ScreenScrollView>
-          <EmptyState
-            illustration={<IconBadge icon={MapIcon} size={64} />}
-            title="This map was deleted"
-            message="You can bring it back from Recently deleted."
-          />
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={<IconBadge icon={MapIcon} size={64} />}
+          title="This map was deleted"
+          message="You can bring it back from Recently deleted."
+        />
       </Screen>
     );
   }

@@ -9,7 +9,6 @@ import { CardFan } from '../../shared/components/CardFan';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { Section } from '../../shared/components/Section';
 import { EntryCard } from '../../shared/entries/EntryCard';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { usePreferences } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -27,11 +26,7 @@ export function RecentlyOpened({ onOpen }: { onOpen: (entry: Entry) => void }): 
       {entries.length === 0 ? (
         <EmptyState
           illustration={
-            <CardFan
-              center={{ icon: Search, accent: 'location' }}
-              left={{ icon: ENTRY_ICONS.character, accent: 'character' }}
-              right={{ icon: ENTRY_ICONS.item, accent: 'item' }}
-            />
+            <CardFan center={{ icon: Search, accent: 'location' }} left="character" right="item" />
           }
           title="Find anything"
           message="Type a name, a tag or any few words. Entries you open will be listed here."

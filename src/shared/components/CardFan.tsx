@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import type { EntryType } from '../../domain/schemas/entrySchemas';
+import { ENTRY_ICONS } from '../entries/entryIcons';
 import type { AccentName } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 import { AccentCard } from './AccentCard';
@@ -14,10 +16,8 @@ const RIGHT_STYLE: ViewStyle = {
   transform: [{ translateX: 84 }, { translateY: 26 }, { rotate: '12deg' }, { scale: 0.86 }],
 };
 
-interface CardFace {
-  icon: LucideIcon;
-  accent: AccentName;
-}
+/** An entry type selects its own icon and accent. */
+type CardFace = EntryType | { icon: LucideIcon; accent: AccentName };
 
 interface CardFanProps {
   center: CardFace;
@@ -28,7 +28,8 @@ interface CardFanProps {
 
 function FanCard({ face, style }: { face: CardFace; style?: ViewStyle }): ReactElement {
   const { tw } = useTheme();
-  const { icon, accent } = face;
+  const { icon, accent } =
+    typeof face === 'string' ? { icon: ENTRY_ICONS[face], accent: face } : face;
   return (
     <View style={[tw`floating absolute rounded-control`, style]}>
       <AccentCard accent={accent} style={tw`h-35 w-27.5`}>

@@ -6,9 +6,8 @@ import { Text } from 'react-native';
 import { describeMarker } from '../../domain/timeline/describeMarker';
 import type { TimelineRow } from '../../domain/timeline/timelineRows';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { useWorld } from '../../shared/state/useWorld';
 import { useTheme } from '../../shared/theme/useTheme';
 import type { JumpTarget } from '../utils/jumpTargets';
@@ -55,15 +54,13 @@ export function WorldTimeline(): ReactElement {
           }
         />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            illustration={<IconBadge icon={FunnelX} size={64} />}
-            title="Nothing matches"
-            message="No entry on the timeline fits these filters."
-          >
-            <Button label="Clear filters" onPress={() => changeFilter(EMPTY_FILTER)} />
-          </EmptyState>
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={<IconBadge icon={FunnelX} size={64} />}
+          title="Nothing matches"
+          message="No entry on the timeline fits these filters."
+        >
+          <Button label="Clear filters" onPress={() => changeFilter(EMPTY_FILTER)} />
+        </EmptyPage>
       )}
     </>
   );

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { findEntryOfType } from '../../domain/queries/entryQueries';
 import { Button } from '../../shared/components/Button';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -22,15 +21,13 @@ export function EntryTimelineScreen({ route }: StackScreenProps<'EntryTimeline'>
   if (!subject) {
     return (
       <Screen title="Timeline">
-        <ScreenScrollView>
-          <EmptyState
-            illustration={<IconBadge icon={Trash} size={64} />}
-            title="This entry was deleted"
-            message="Restore it to see its history again."
-          >
-            <Button label="Open Recently deleted" onPress={() => push('Trash')} />
-          </EmptyState>
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={<IconBadge icon={Trash} size={64} />}
+          title="This entry was deleted"
+          message="Restore it to see its history again."
+        >
+          <Button label="Open Recently deleted" onPress={() => push('Trash')} />
+        </EmptyPage>
       </Screen>
     );
   }

@@ -5,11 +5,9 @@ import type { ReactElement } from 'react';
 import { listEraPeriods } from '../../domain/timeline/eras';
 import { Button } from '../../shared/components/Button';
 import { CardFan } from '../../shared/components/CardFan';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { FloatingAddButton } from '../../shared/components/FloatingAddButton';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { VirtualList } from '../../shared/layout/VirtualList';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useWorld } from '../../shared/state/useWorld';
@@ -27,21 +25,19 @@ export function ErasScreen(): ReactElement {
   if (eraPeriods.length === 0) {
     return (
       <Screen title="Eras">
-        <ScreenScrollView>
-          <EmptyState
-            illustration={
-              <CardFan
-                left={{ icon: ENTRY_ICONS.event, accent: 'event' }}
-                center={{ icon: Hourglass, accent: 'organisation' }}
-                right={{ icon: ENTRY_ICONS.location, accent: 'location' }}
-              />
-            }
-            title="No eras yet"
-            message="Name the ages of your history. Each one becomes a band on the timeline that you can jump to."
-          >
-            <Button label="Add era" icon={Plus} variant="primary" onPress={showNewEraSheet} />
-          </EmptyState>
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={
+            <CardFan
+              left="event"
+              center={{ icon: Hourglass, accent: 'organisation' }}
+              right="location"
+            />
+          }
+          title="No eras yet"
+          message="Name the ages of your history. Each one becomes a band on the timeline that you can jump to."
+        >
+          <Button label="Add era" icon={Plus} variant="primary" onPress={showNewEraSheet} />
+        </EmptyPage>
       </Screen>
     );
   }

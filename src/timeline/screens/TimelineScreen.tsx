@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { listTimelineEntries, TIMELINE_TYPES } from '../../domain/timeline/markers';
 import { Button } from '../../shared/components/Button';
 import { CardFan } from '../../shared/components/CardFan';
-import { EmptyState } from '../../shared/components/EmptyState';
 import { IconButton } from '../../shared/components/IconButton';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import { EntryTypeSheet } from '../../shared/entries/EntryTypeSheet';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { MenuButton } from '../../shared/layout/MenuButton';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -40,26 +38,18 @@ export function TimelineScreen(): ReactElement {
       {listTimelineEntries(world).length > 0 ? (
         <WorldTimeline />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            illustration={
-              <CardFan
-                left={{ icon: ENTRY_ICONS.character, accent: 'character' }}
-                center={{ icon: ENTRY_ICONS.event, accent: 'event' }}
-                right={{ icon: ENTRY_ICONS.organisation, accent: 'organisation' }}
-              />
-            }
-            title="No history yet"
-            message="Births, battles and foundings line up here as soon as you give them a year."
-          >
-            <Button
-              label="Add an event"
-              icon={Plus}
-              variant="primary"
-              onPress={() => push('EntryEditor', { type: 'event' })}
-            />
-          </EmptyState>
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={<CardFan left="character" center="event" right="organisation" />}
+          title="No history yet"
+          message="Births, battles and foundings line up here as soon as you give them a year."
+        >
+          <Button
+            label="Add an event"
+            icon={Plus}
+            variant="primary"
+            onPress={() => push('EntryEditor', { type: 'event' })}
+          />
+        </EmptyPage>
       )}
     </Screen>
   );

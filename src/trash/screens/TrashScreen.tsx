@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 import { TRASH_RETENTION_DAYS } from '../../domain/limits';
 import { listTrashSubjects } from '../../domain/trash/trashRecords';
 import { CardFan } from '../../shared/components/CardFan';
-import { EmptyState } from '../../shared/components/EmptyState';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import { useCurrentTime } from '../../shared/hooks/useCurrentTime';
+import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
-import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { VirtualList } from '../../shared/layout/VirtualList';
 import { useWorld } from '../../shared/state/useWorld';
 import { TrashCard } from '../components/TrashCard';
@@ -20,19 +18,17 @@ export function TrashScreen(): ReactElement {
   return (
     <Screen title="Recently deleted">
       {subjects.length === 0 ? (
-        <ScreenScrollView>
-          <EmptyState
-            illustration={
-              <CardFan
-                left={{ icon: ENTRY_ICONS.character, accent: 'character' }}
-                center={{ icon: RotateCcw, accent: 'organisation' }}
-                right={{ icon: ENTRY_ICONS.item, accent: 'item' }}
-              />
-            }
-            title="Nothing to restore"
-            message={`Entries and maps that you delete wait here for ${TRASH_RETENTION_DAYS} days, in case you change your mind.`}
-          />
-        </ScreenScrollView>
+        <EmptyPage
+          illustration={
+            <CardFan
+              left="character"
+              center={{ icon: RotateCcw, accent: 'organisation' }}
+              right="item"
+            />
+          }
+          title="Nothing to restore"
+          message={`Entries and maps that you delete wait here for ${TRASH_RETENTION_DAYS} days, in case you change your mind.`}
+        />
       ) : (
         <VirtualList
           data={subjects}

@@ -11,7 +11,6 @@ import { ErrorState } from '../../shared/components/ErrorState';
 import { IconButton } from '../../shared/components/IconButton';
 import { LoadingState } from '../../shared/components/LoadingState';
 import { TextButton } from '../../shared/components/TextButton';
-import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import type { AsyncAction } from '../../shared/hooks/useAsyncAction';
 import { useAsyncQuery } from '../../shared/hooks/useAsyncQuery';
 import { useIsScreenUncovered } from '../../shared/hooks/useIsScreenUncovered';
@@ -78,13 +77,7 @@ export function WorldListScreen({
         )}
         {listing.status === 'loaded' && !hasWorlds && (
           <EmptyState
-            illustration={
-              <CardFan
-                left={{ icon: ENTRY_ICONS.organisation, accent: 'organisation' }}
-                center={{ icon: ENTRY_ICONS.character, accent: 'character' }}
-                right={{ icon: ENTRY_ICONS.event, accent: 'event' }}
-              />
-            }
+            illustration={<CardFan left="organisation" center="character" right="event" />}
             title="No worlds yet"
             message="Keep your characters, history and maps together. No account, no internet needed."
           >
