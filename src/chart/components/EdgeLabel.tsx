@@ -5,9 +5,9 @@ import { LABEL_HEIGHT, LABEL_PADDING } from '../../domain/chart/chartMetrics';
 import type { Point } from '../../domain/geometry';
 import type { Relationship } from '../../domain/schemas/connectionSchemas';
 import { useTheme } from '../../shared/theme/useTheme';
+import { getActivationProps } from '../../shared/viewport/getActivationProps';
 import { describeRelationship } from '../utils/chartDescriptions';
 import { getEdgeColor } from '../utils/edgeStyles';
-import { getActivationProps } from '../utils/getActivationProps';
 import { isEdgeDimmed } from '../utils/yearMarks';
 import { ChartText } from './ChartText';
 

@@ -10,13 +10,14 @@ import {
 import type { Point } from '../../domain/geometry';
 import type { Character } from '../../domain/schemas/entrySchemas';
 import { useTheme } from '../../shared/theme/useTheme';
+import { getActivationProps } from '../../shared/viewport/getActivationProps';
 import { describeNode } from '../utils/chartDescriptions';
-import { getActivationProps } from '../utils/getActivationProps';
-import { BADGE_OFFSET, getBadgeText, isDeadInYear } from '../utils/yearMarks';
+import { BADGE_OFFSET, BADGE_PADDING, getBadgeText, isDeadInYear } from '../utils/yearMarks';
 import { ChartText } from './ChartText';
 import { NodePortrait } from './NodePortrait';
 
-const BADGE = { zoom: 0.92, height: 20, padding: 7 };
+const BADGE_ZOOM = 0.92;
+const BADGE_HEIGHT = 20;
 
 /** `x` and `y` are in chart units. */
 interface NodeViewProps extends Point {
@@ -84,9 +85,9 @@ export const NodeView = memo(function NodeView({
           text={badgeText}
           center={{ x: radius + BADGE_OFFSET.x * scale, y: radius + BADGE_OFFSET.y * scale }}
           maxWidth={maxTextWidth}
-          zoom={textZoom * BADGE.zoom}
-          height={BADGE.height}
-          padding={BADGE.padding}
+          zoom={textZoom * BADGE_ZOOM}
+          height={BADGE_HEIGHT}
+          padding={BADGE_PADDING}
           color={colors.card}
           style={tw`bg-foreground`}
         />

@@ -4,6 +4,7 @@ import { memoizeByReference } from '../../domain/memoize';
 import { compareByName } from '../../domain/nameOrder';
 import type { Relationship } from '../../domain/schemas/connectionSchemas';
 import type { Character } from '../../domain/schemas/entrySchemas';
+import { splitQuery } from '../../domain/search/searchKeys';
 import { foldText } from '../../domain/text';
 
 export interface RelationshipRowData {
@@ -38,6 +39,6 @@ export function searchRelationshipRows(
   rows: readonly RelationshipRowData[],
   query: string,
 ): RelationshipRowData[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = splitQuery(query);
   return rows.filter((row) => words.every((word) => getSearchKey(row).includes(word)));
 }

@@ -9,7 +9,7 @@ import { getYearState } from '../../domain/yearView/yearState';
 /** From a node's centre to the centre of its badge. */
 export const BADGE_OFFSET = { x: -22, y: -29 };
 const BADGE_CHARACTER_WIDTH = 6.5;
-const BADGE_PADDING = 7;
+export const BADGE_PADDING = 7;
 
 export function isDeadInYear(character: Character, year: number | null): boolean {
   return getYearState(character, year) === 'past';

@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 import { formatNumber } from '../../domain/text';
 import type { YearState } from '../../domain/yearView/yearState';
 import { useTheme } from '../../shared/theme/useTheme';
+import { getActivationProps } from '../../shared/viewport/getActivationProps';
 import {
   LABEL_FONT_SIZE,
   LABEL_PADDING,
@@ -44,16 +45,12 @@ export function PinMarker({
   const isDimmed = yearState !== 'present';
   const otherCountText = pinCount > 1 ? formatNumber(pinCount - 1) : null;
   const clusterSuffix = otherCountText ? ` and ${otherCountText} more` : '';
+  const description = `${entry.name} pin${clusterSuffix}${YEAR_STATE_SUFFIXES[yearState]}`;
   return (
     <>
       <View
-        accessible
-        role="button"
-        aria-label={`${entry.name} pin${clusterSuffix}${YEAR_STATE_SUFFIXES[yearState]}`}
+        {...getActivationProps(description, () => onActivate(pinId))}
         aria-expanded={isSelected}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityTap={() => onActivate(pinId)}
-        onAccessibilityAction={() => onActivate(pinId)}
       >
         <PinShape entry={entry} isSelected={isSelected} isDimmed={isDimmed} />
       </View>

@@ -8,7 +8,9 @@ import { formatCount } from '../../domain/text';
 import { getRemainingDayCount } from '../../domain/trash/purgeFromTrash';
 import { restoreFromTrash } from '../../domain/trash/restoreFromTrash';
 import { TextButton } from '../../shared/components/TextButton';
+import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { MapThumbnail } from '../../shared/images/MapThumbnail';
 import { showToast } from '../../shared/overlay/showToast';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useWorld } from '../../shared/state/useWorld';
@@ -16,9 +18,9 @@ import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
 import { useTheme } from '../../shared/theme/useTheme';
 import { describeTrashSubject } from '../utils/describeTrashSubject';
 import { PurgeDialog } from './PurgeDialog';
-import { TrashThumbnail } from './TrashThumbnail';
 
 const MAX_WARNING_DAY_COUNT = 3;
+const THUMBNAIL_SIZE = 52;
 
 export function TrashCard({ subject, now }: { subject: TrashSubject; now: number }): ReactElement {
   const { tw } = useTheme();
@@ -38,7 +40,11 @@ export function TrashCard({ subject, now }: { subject: TrashSubject; now: number
   return (
     <View style={tw`surface rounded-card`}>
       <View style={tw`flex-row items-center gap-3 px-3.5 py-3`}>
-        <TrashThumbnail subject={subject} />
+        {subject.kind === 'entry' ? (
+          <EntryThumbnail entry={subject.record} size={THUMBNAIL_SIZE} />
+        ) : (
+          <MapThumbnail map={subject.record} size={THUMBNAIL_SIZE} />
+        )}
         <View style={tw`flex-1 gap-0.5`}>
           <Text numberOfLines={2} style={tw`type-name`}>
             {name}

@@ -5,12 +5,12 @@ import { useWatch } from 'react-hook-form';
 import { findMap } from '../../../domain/queries/mapQueries';
 import { CardList } from '../../../shared/components/CardList';
 import { Section } from '../../../shared/components/Section';
+import { MapThumbnail } from '../../../shared/images/MapThumbnail';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
 import { useWorld } from '../../../shared/state/useWorld';
 import { RemovableRow } from '../../components/RemovableRow';
 import { AS_EDIT, type SectionProps } from '../form/formSchema';
 import { MapPickerSheet } from './MapPickerSheet';
-import { MapThumbnail } from './MapThumbnail';
 
 export function LocationMapSection({ form }: SectionProps): ReactElement {
   const world = useWorld();

@@ -7,12 +7,12 @@ import { Button } from '../../../shared/components/Button';
 import { CardList } from '../../../shared/components/CardList';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { ListRow } from '../../../shared/components/ListRow';
+import { MapThumbnail } from '../../../shared/images/MapThumbnail';
 import { VirtualList } from '../../../shared/layout/VirtualList';
 import { Sheet } from '../../../shared/overlay/Sheet';
 import { useCurrentOverlay } from '../../../shared/overlay/useOverlay';
 import { useWorld } from '../../../shared/state/useWorld';
 import { useTheme } from '../../../shared/theme/useTheme';
-import { MapThumbnail } from './MapThumbnail';
 
 export function MapPickerSheet({ onSelect }: { onSelect: (mapId: string) => void }): ReactElement {
   const { tw } = useTheme();
