@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { Touchable } from '../../src/shared/components/Touchable';
-import { BAR_FONT_SCALE_LIMIT } from '../../src/shared/layout/barText';
+import { BAR_FONT_SCALE_LIMIT } from '../../src/shared/layout/fontScaleLimits';
 import { useTheme } from '../../src/shared/theme/useTheme';
 
 export function TabBar({

@@ -12,6 +12,7 @@ import { Card } from '../../shared/components/Card';
 import { IconButton } from '../../shared/components/IconButton';
 import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { useTheme } from '../../shared/theme/useTheme';
@@ -22,7 +23,6 @@ import { PinPager } from './PinPager';
 
 /** A longer note scrolls, so that the card leaves the map visible. */
 const MAX_BODY_HEIGHT = 176;
-const MAX_FONT_SCALE = 1.5;
 
 interface PinCardProps {
   pinnedEntry: PinnedEntry;
@@ -47,7 +47,7 @@ export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps
       <ScrollView
         key={pin.id}
         alwaysBounceVertical={false}
-        style={{ maxHeight: MAX_BODY_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }}
+        style={{ maxHeight: MAX_BODY_HEIGHT * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT) }}
         contentContainerStyle={tw`gap-2.5`}
       >
         <View style={tw`flex-row items-center gap-2.5`}>
@@ -56,7 +56,7 @@ export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps
             <Text
               role="heading"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               style={tw`type-heading text-[17px]`}
             >
               {entry.name}
@@ -68,7 +68,7 @@ export function PinCard({ pinnedEntry, cluster, onSelect, onEdit }: PinCardProps
         {pin.note !== '' && (
           <Text
             selectable
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             style={tw`type-body text-[15px] leading-[21px]`}
           >
             {pin.note}

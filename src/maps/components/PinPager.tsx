@@ -5,7 +5,7 @@ import { Text, View } from 'react-native';
 
 import { formatNumber } from '../../domain/text';
 import { IconButton } from '../../shared/components/IconButton';
-import { BAR_FONT_SCALE_LIMIT } from '../../shared/layout/barText';
+import { BAR_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import { useTheme } from '../../shared/theme/useTheme';
 import type { PinCluster } from '../utils/clusterPins';
 

@@ -12,6 +12,7 @@ import { Card } from '../../shared/components/Card';
 import { IconButton } from '../../shared/components/IconButton';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import { useTheme } from '../../shared/theme/useTheme';
 import type { MapScene } from '../hooks/useMapScene';
 import type { PinEditing, Placement } from '../hooks/usePinEditing';
@@ -53,7 +54,11 @@ export function PlacementCard({ placement, scene, editing }: PlacementCardProps)
   return (
     <Card style={tw`floating shrink`}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`gap-2`}>
-        <Text role="heading" maxFontSizeMultiplier={1.5} style={tw`type-name text-center`}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={tw`type-name text-center`}
+        >
           Tap the spot, or use the arrows
         </Text>
         <View style={tw`flex-row justify-evenly rounded-full bg-page`}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useTheme } from '../theme/useTheme';
 import { Touchable } from './Touchable';
 
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             >
               <Text
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                 style={tw.style(
                   'type-label text-center',
                   isSelected ? 'font-extrabold' : 'font-semibold text-secondary',

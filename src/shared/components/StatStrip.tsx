@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useTheme } from '../theme/useTheme';
 
 export interface Stat {
@@ -18,10 +19,16 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactElement {
           accessible
           style={tw.style('flex-1 px-2', index > 0 && 'border-l border-divider')}
         >
-          <Text maxFontSizeMultiplier={1.5} style={tw`type-caption text-center`}>
+          <Text
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={tw`type-caption text-center`}
+          >
             {label}
           </Text>
-          <Text maxFontSizeMultiplier={1.5} style={tw`type-button text-center text-[17px]`}>
+          <Text
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={tw`type-button text-center text-[17px]`}
+          >
             {value}
           </Text>
         </View>

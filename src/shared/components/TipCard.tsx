@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { usePreferences, usePreferencesUpdate } from '../state/appContext';
 import { useTheme } from '../theme/useTheme';
 import { IconBadge } from './IconBadge';
@@ -27,10 +28,10 @@ export function TipCard({ tipId, icon, title, message }: TipCardProps): ReactEle
     <View style={tw`surface floating flex-row items-center gap-3 rounded-card py-2.5 pl-3.5 pr-1`}>
       <IconBadge icon={icon} tone="primary" />
       <View style={tw`flex-1`}>
-        <Text maxFontSizeMultiplier={1.5} style={tw`type-label`}>
+        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={tw`type-label`}>
           {title}
         </Text>
-        <Text maxFontSizeMultiplier={1.5} style={tw`type-caption`}>
+        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={tw`type-caption`}>
           {message}
         </Text>
       </View>

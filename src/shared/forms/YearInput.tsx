@@ -4,6 +4,7 @@ import { Platform, Text, View } from 'react-native';
 
 import { toggleIntegerSign } from '../../domain/years';
 import { Touchable } from '../components/Touchable';
+import { BAR_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useWorld } from '../state/useWorld';
 import { useTheme } from '../theme/useTheme';
 import { FramedInput, type FramedInputProps } from './FramedInput';
@@ -62,7 +63,7 @@ export function YearInput({ label, hint, error, ...inputProps }: YearInputProps)
         trailing={
           <Text
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
             style={tw`type-caption max-w-[28%] pr-2.5`}
           >
             {yearLabel}

@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { Touchable } from '../components/Touchable';
 import { useAppNavigation } from '../state/appContext';
 import { useTheme } from '../theme/useTheme';
-import { BAR_FONT_SCALE_LIMIT } from './barText';
+import { BAR_FONT_SCALE_LIMIT } from './fontScaleLimits';
 
 interface BackButtonProps {
   label?: string;

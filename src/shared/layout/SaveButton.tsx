@@ -3,7 +3,7 @@ import { ActivityIndicator, Text, View } from 'react-native';
 
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../theme/useTheme';
-import { BAR_FONT_SCALE_LIMIT } from './barText';
+import { BAR_FONT_SCALE_LIMIT } from './fontScaleLimits';
 
 interface SaveButtonProps {
   isBusy: boolean;

@@ -3,9 +3,8 @@ import { Text, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 import { BackButton } from './BackButton';
-import { BAR_FONT_SCALE_LIMIT } from './barText';
-
-const NARROW_SCREEN_WIDTH = 360;
+import { BAR_FONT_SCALE_LIMIT } from './fontScaleLimits';
+import { MIN_REGULAR_WIDTH } from './useWidthClass';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -28,7 +27,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW_SCREEN_WIDTH * Math.min(fontScale, BAR_FONT_SCALE_LIMIT);
+  const isNarrow = width < MIN_REGULAR_WIDTH * Math.min(fontScale, BAR_FONT_SCALE_LIMIT);
   const [leftWidth, setLeftWidth] = useState(0);
   const [rightWidth, setRightWidth] = useState(0);
   return (

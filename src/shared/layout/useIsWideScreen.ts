@@ -1,7 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_TABLET_WIDTH = 640;
+import { useWidthClass } from './useWidthClass';
 
 export function useIsWideScreen(): boolean {
-  return useWindowDimensions().width >= MIN_TABLET_WIDTH;
+  return useWidthClass() === 'wide';
 }

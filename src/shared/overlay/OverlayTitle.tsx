@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useServices } from '../state/appContext';
 import { useTheme } from '../theme/useTheme';
 import { OVERLAY_DURATION_MS } from './OverlayBackdrop';
@@ -25,7 +26,7 @@ export function OverlayTitle({ title }: { title: string }): ReactElement {
       ref={titleRef}
       role="heading"
       numberOfLines={3}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       style={tw`type-title text-center text-[20px]`}
     >
       {title}

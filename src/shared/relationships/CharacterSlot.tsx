@@ -6,6 +6,7 @@ import { findEntryOfType } from '../../domain/queries/entryQueries';
 import { Touchable } from '../components/Touchable';
 import { EntryPickerSheet } from '../entries/EntryPickerSheet';
 import { EntryThumbnail } from '../entries/EntryThumbnail';
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useOverlay } from '../overlay/useOverlay';
 import { useWorld } from '../state/useWorld';
 import { useTheme } from '../theme/useTheme';
@@ -58,7 +59,7 @@ export function CharacterSlot({
       )}
       <Text
         numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={tw.style('type-label max-w-full text-center', !character && 'text-primary')}
       >
         {text}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import type { RelationshipColor } from '../../domain/relationshipColors';
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useTheme } from '../theme/useTheme';
 
 interface RelationshipPillProps {
@@ -19,7 +20,11 @@ export function RelationshipPill({ label, color }: RelationshipPillProps): React
       ]}
     >
       <View style={[tw`size-2 rounded-full`, { backgroundColor: color }]} />
-      <Text numberOfLines={2} maxFontSizeMultiplier={1.5} style={tw`type-label shrink text-[13px]`}>
+      <Text
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={tw`type-label shrink text-[13px]`}
+      >
         {label}
       </Text>
     </View>

@@ -7,7 +7,7 @@ import { formatYear } from '../../domain/years';
 import { findNearestYearIndex, listChangeYears } from '../../domain/yearView/changeYears';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
-import { BAR_FONT_SCALE_LIMIT } from '../layout/barText';
+import { BAR_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useOverlay } from '../overlay/useOverlay';
 import { useWorldStore } from '../state/appContext';
 import { useWorld } from '../state/useWorld';

@@ -9,7 +9,7 @@ import { Touchable } from '../../shared/components/Touchable';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
 import { YearInput } from '../../shared/forms/YearInput';
 import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
-import { BAR_FONT_SCALE_LIMIT } from '../../shared/layout/barText';
+import { BAR_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import { PageBlock } from '../../shared/layout/PageBlock';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useWorld } from '../../shared/state/useWorld';

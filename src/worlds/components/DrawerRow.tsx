@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { formatNumber } from '../../domain/text';
 import { IconBadge, type BadgeTone } from '../../shared/components/IconBadge';
 import { Touchable } from '../../shared/components/Touchable';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import { useTheme } from '../../shared/theme/useTheme';
 
 interface DrawerRowProps {
@@ -20,11 +21,14 @@ export function DrawerRow({ label, icon, tone, count, onPress }: DrawerRowProps)
   return (
     <Touchable role="link" onPress={onPress} style={tw`min-h-12 flex-row items-center gap-3 px-4`}>
       <IconBadge icon={icon} tone={tone} size={34} />
-      <Text maxFontSizeMultiplier={1.5} style={tw`type-name flex-1 font-semibold`}>
+      <Text
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={tw`type-name flex-1 font-semibold`}
+      >
         {label}
       </Text>
       {count !== undefined && (
-        <Text maxFontSizeMultiplier={1.5} style={tw`type-caption font-bold`}>
+        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={tw`type-caption font-bold`}>
           {formatNumber(count)}
         </Text>
       )}

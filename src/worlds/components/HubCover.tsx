@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listEntries } from '../../domain/queries/entryQueries';
 import { formatCount } from '../../domain/text';
 import { formatYear } from '../../domain/years';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
 import { usePageInsets } from '../../shared/layout/usePageInsets';
 import { useWorld } from '../../shared/state/useWorld';
@@ -36,7 +37,7 @@ export function HubCover(): ReactElement {
       <Text
         role="heading"
         numberOfLines={3}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
         style={tw`type-display text-on-image`}
       >
         {world.name}

@@ -15,6 +15,7 @@ import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../../domain/entryTypes';
 import { countEntries } from '../../domain/queries/entryQueries';
 import { Button } from '../../shared/components/Button';
 import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
+import { BAR_FONT_SCALE_LIMIT } from '../../shared/layout/fontScaleLimits';
 import type { AppNavigation } from '../../shared/navigation/createAppNavigation';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -44,7 +45,11 @@ export function WorldDrawer({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <View aria-hidden={!isOpen} style={[tw`flex-1`, { paddingBottom: safeArea.bottom }]}>
       <WorldCover world={world} style={[tw`px-4 pb-4`, { paddingTop: safeArea.top + 64 }]}>
-        <Text numberOfLines={2} maxFontSizeMultiplier={1.2} style={tw`type-title text-on-image`}>
+        <Text
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+          style={tw`type-title text-on-image`}
+        >
           {world.name}
         </Text>
       </WorldCover>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { ENTRY_TYPE_DEFINITIONS, getCategoryLabel } from '../../../domain/entryTypes';
 import type { Entry } from '../../../domain/schemas/entrySchemas';
@@ -9,12 +9,11 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { EntryThumbnail } from '../../../shared/entries/EntryThumbnail';
 import { useIsImageMissing } from '../../../shared/images/useIsImageMissing';
 import { useIsLargeText } from '../../../shared/layout/useIsLargeText';
-import { useIsWideScreen } from '../../../shared/layout/useIsWideScreen';
+import { useWidthClass } from '../../../shared/layout/useWidthClass';
 import { useAppNavigation } from '../../../shared/state/appContext';
 import { useTheme } from '../../../shared/theme/useTheme';
 import { MissingImageBanner } from './MissingImageBanner';
 
-const NARROW_WINDOW_WIDTH = 360;
 const LONG_NAME_LENGTH = 32;
 
 /** A summary longer than `maxSideSummaryLength` goes below the image, at the full width. */
@@ -39,15 +38,12 @@ export function ProfileCard({ entry }: { entry: Entry }): ReactElement {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const isWide = useIsWideScreen();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const layout = LAYOUTS[useWidthClass()];
   const isImageMissing = useIsImageMissing(entry.imagePath);
 
   const { type, name } = entry;
   const imagePath = isImageMissing ? null : entry.imagePath;
   const summary = entry.summary.trim();
-  const phoneLayout = isNarrow ? LAYOUTS.narrow : LAYOUTS.regular;
-  const layout = isWide ? LAYOUTS.wide : phoneLayout;
   const nameClasses = name.length > LONG_NAME_LENGTH ? 'type-heading' : layout.nameClasses;
   const isSummaryBelow = summary.length > layout.maxSideSummaryLength;
 
