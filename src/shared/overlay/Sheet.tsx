@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   SlideInDown,
   SlideOutDown,
@@ -14,7 +13,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { ButtonRow } from '../components/ButtonRow';
 import { useTheme } from '../theme/useTheme';
-import { OVERLAY_DURATION_MS, OverlayBackdrop } from './OverlayBackdrop';
+import { OVERLAY_DURATION_MS } from './OverlayBackdrop';
+import { OverlayFrame } from './OverlayFrame';
+import { OverlayScrollView } from './OverlayScrollView';
 import { OverlayTitle } from './OverlayTitle';
 import { useCurrentOverlay } from './useOverlay';
 
@@ -58,54 +59,43 @@ export function Sheet({
     });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <OverlayFrame
+      entering={SlideInDown.duration(OVERLAY_DURATION_MS)}
+      exiting={SlideOutDown.duration(OVERLAY_DURATION_MS)}
       keyboardVerticalOffset={-insets.bottom}
-      style={[tw`flex-1 items-center justify-end`, { paddingTop: insets.top + 12 }]}
+      style={[tw`justify-end`, { paddingTop: insets.top + 12 }]}
+      onDismiss={dismiss}
     >
-      <OverlayBackdrop onDismiss={dismiss} />
       <Animated.View
-        entering={SlideInDown.duration(OVERLAY_DURATION_MS)}
-        exiting={SlideOutDown.duration(OVERLAY_DURATION_MS)}
-        style={tw.style('w-full max-w-170 shrink', isFullHeight && 'flex-1')}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={dismiss}
+        style={[
+          tw`floating w-full max-w-170 shrink rounded-t-sheet bg-page`,
+          isFullHeight && tw`flex-1`,
+          { paddingBottom: insets.bottom + 8 },
+          dragStyle,
+        ]}
       >
-        <Animated.View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={dismiss}
-          style={[
-            tw`floating shrink grow rounded-t-sheet bg-page`,
-            { paddingBottom: insets.bottom + 8 },
-            dragStyle,
-          ]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={tw`gap-3.5 px-4 pb-3 pt-2`}>
-              <View style={tw`h-1.25 w-10 self-center rounded-full bg-outline`} />
-              {badge && <View style={tw`items-center pt-1`}>{badge}</View>}
-              <OverlayTitle title={title} />
-            </View>
-          </GestureDetector>
-          {isFullHeight ? (
-            <View style={tw`flex-1`}>{children}</View>
-          ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={tw`gap-3 px-4 pb-2`}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {actions && (
-            <View style={tw`px-4 pt-2`}>
-              <ButtonRow>{actions}</ButtonRow>
-            </View>
-          )}
-        </Animated.View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={tw`gap-3.5 px-4 pb-3 pt-2`}>
+            <View style={tw`h-1.25 w-10 self-center rounded-full bg-outline`} />
+            {badge && <View style={tw`items-center pt-1`}>{badge}</View>}
+            <OverlayTitle title={title} />
+          </View>
+        </GestureDetector>
+        {isFullHeight ? (
+          <View style={tw`flex-1`}>{children}</View>
+        ) : (
+          <OverlayScrollView contentStyle={tw`gap-3 px-4 pb-2`}>{children}</OverlayScrollView>
+        )}
+        {actions && (
+          <View style={tw`px-4 pt-2`}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </OverlayFrame>
   );
 }
