@@ -26,7 +26,12 @@ export function OverlayLayer({ overlay, isVisible }: OverlayLayerProps): ReactEl
   );
 
   return (
-    <View style={tw.style('absolute inset-0', !isVisible && 'hidden')}>
+    <View
+      collapsable={false}
+      aria-hidden={!isVisible}
+      // On iOS, `display: none` deletes the native views, which starts their exit animations.
+      style={tw.style('absolute inset-0', !isVisible && 'opacity-0')}
+    >
       <CurrentOverlayContext value={{ close, isVisible }}>{element}</CurrentOverlayContext>
     </View>
   );
