@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 import { usePageInsets } from './usePageInsets';
+import { VirtualListCell } from './VirtualListCell';
 
 /** FlashList otherwise keeps the old first row in view after a sort, a filter or an insertion. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -43,6 +44,7 @@ export function VirtualList<Row>({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={VirtualListCell}
       ItemSeparatorComponent={RowGap}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
