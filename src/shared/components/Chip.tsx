@@ -91,7 +91,11 @@ export function Chip(props: ChipProps): ReactElement {
             {label}
           </Text>
           {Boolean(detail) && (
-            <Text style={[tw`type-secondary max-w-full`, { color: detailColor }]}>{detail}</Text>
+            <>
+              <Text style={[tw`type-secondary max-w-full`, { color: detailColor }]}>{detail}</Text>
+              {/* 1 dp after the gap. In Yoga, a rounding error can wrap the last child of a row. */}
+              <View style={tw`-ml-1.25`} />
+            </>
           )}
         </View>
         {TrailingIcon && <TrailingIcon size={16} color={detailColor} style={tw`shrink-0`} />}

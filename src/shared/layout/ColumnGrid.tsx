@@ -23,14 +23,17 @@ export function ColumnGrid({
     canCellsGrow ? { minWidth: width, flexGrow: 1 } : { width },
   ];
   return (
-    <View style={tw`-m-1.25 flex-row flex-wrap`}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((cell) => (
-          <View key={cell.key} style={cellStyle}>
-            {cell}
-          </View>
-        ))}
+    // Yoga resolves a cell's `minWidth` and `maxWidth` against the parent of the row.
+    <View style={tw`-m-1.25`}>
+      <View style={tw`flex-row flex-wrap`}>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((cell) => (
+            <View key={cell.key} style={cellStyle}>
+              {cell}
+            </View>
+          ))}
+      </View>
     </View>
   );
 }

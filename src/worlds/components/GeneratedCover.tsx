@@ -41,7 +41,7 @@ export function GeneratedCover({ worldId, initial }: GeneratedCoverProps): React
           </View>
         </View>
       )}
-      <View style={tw`absolute inset-x-0 bottom-0 h-1/2`}>
+      <View style={tw`absolute inset-x-0 bottom-0 top-1/2`}>
         <Svg width="100%" height="100%" viewBox="0 0 400 100" preserveAspectRatio="none">
           {RIDGE_PATHS.map((path) => (
             <Path key={path} d={path} fill={darkestColor} fillOpacity={0.5} />
