@@ -26,6 +26,8 @@ export function WorldCover({
       <View style={tw`absolute inset-0`}>
         <StoredImage
           imagePath={world.coverImagePath}
+          // iOS would decode the image to fit inside the frame, then magnify it to cover the frame.
+          enforceEarlyResizing={false}
           fallback={
             <GeneratedCover
               worldId={world.id}
