@@ -50,6 +50,8 @@ export const deviceImageProcessor: ImageProcessor = {
       return encodedImage;
     } finally {
       image.release();
+      // `loadAsync` always caches a copy on disk, which would outlive the deletion of the world.
+      await Image.clearDiskCache();
     }
   },
 };
