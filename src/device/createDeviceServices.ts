@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform, type HostInstance } from 'react-native';
 
 import type { HapticEvent, Services } from '../services/services';
 import { deviceDirectoryExporter } from './deviceDirectoryExporter';
@@ -26,6 +26,13 @@ function logError(error: unknown): void {
 
 function playHaptic(event: HapticEvent): void {
   impactAsync(IMPACT_STYLE_BY_EVENT[event]).catch(logError);
+}
+
+function moveAccessibilityFocus(element: HostInstance): void {
+  // React Native logs an error for an unmounted element, such as an item of a closed menu.
+  if (element.isConnected) {
+    AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+  }
 }
 
 async function releaseTemporaryFile(uri: string): Promise<void> {
@@ -57,7 +64,7 @@ export function createDeviceServices(): Services {
     releaseTemporaryFile,
     openSystemSettings: () => Linking.openSettings(),
     playHaptic,
-    moveAccessibilityFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    moveAccessibilityFocus,
     logError,
   };
 }
