@@ -62,7 +62,7 @@ describe('BackupScreen', () => {
 
     await pressControl('Save to a folder');
 
-    await screen.findByRole('button', { name: 'Save to a folder', busy: false });
+    await screen.findByRole('button', { name: 'Save to a folder', disabled: false });
     expect(await findHeading('Not exported yet')).toBeOnTheScreen();
   });
 

@@ -13,17 +13,16 @@ import { IconBadge } from '../../shared/components/IconBadge';
 import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
 import { StatStrip } from '../../shared/components/StatStrip';
+import { ExportButtons } from '../../shared/fileExport/ExportButtons';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
-import { useServices } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { BackupStatusCard } from '../components/BackupStatusCard';
-import { SaveBackupButton } from '../components/SaveBackupButton';
-import { ShareBackupButton } from '../components/ShareBackupButton';
+import { useBackupExport } from '../hooks/useBackupExport';
 
 export function BackupScreen(): ReactElement {
   const world = useWorld();
-  const { directoryExporter } = useServices();
+  const backupExport = useBackupExport();
   return (
     <Screen title="Backup">
       <ScreenScrollView>
@@ -36,8 +35,7 @@ export function BackupScreen(): ReactElement {
           ]}
         />
         <ButtonRow>
-          {directoryExporter && <SaveBackupButton exporter={directoryExporter} />}
-          <ShareBackupButton />
+          <ExportButtons shareLabel="Export backup" fileExport={backupExport} />
         </ButtonRow>
         <Section icon={Info} title="How it works">
           <CardList>

@@ -1,4 +1,3 @@
-export const BACKUP_MIME_TYPE = 'application/zip';
 export const DATA_MEMBER_NAME = 'data.json';
 /** In bytes. It is parsed as one string, and Hermes limits a string to about 268 million units. */
 export const MAX_DATA_SIZE = 200_000_000;

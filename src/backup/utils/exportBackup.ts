@@ -4,26 +4,17 @@ import { createYieldPoint, type TaskControl } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
-import { assertFreeSpace } from '../../storage/archive/freeSpace';
-import {
-  formatFileTime,
-  writeTransferFile,
-  type TransferFile,
-} from '../../storage/archive/transferFiles';
-import { writeZipFile, type ZipWriter } from '../../storage/archive/writeZipFile';
-import { assertWithinLimit, MAX_ARCHIVE_SIZE } from '../../storage/archive/zipLimits';
+import type { ExportedFile } from '../../storage/archive/exportedFile';
+import { selectArchiveImages } from '../../storage/archive/selectArchiveImages';
+import { formatFileTime, writeTransferFile } from '../../storage/archive/transferFiles';
+import { writeZipFile, ZIP_MIME_TYPE, type ZipWriter } from '../../storage/archive/writeZipFile';
+import { assertWithinLimit } from '../../storage/archive/zipLimits';
 import { DATA_MEMBER_NAME, MAX_DATA_SIZE, toArchiveImagePath } from './backupFormat';
 import { readImageSize } from './readImageSize';
 import { countExportedRecords, serializeBackupData } from './serializeBackupData';
 
 /** For progress: a typical image has about as many bytes as this many records. */
 const RECORDS_PER_IMAGE = 500;
-
-interface ExportedBackup {
-  file: TransferFile;
-  /** The number of images that were left out because their file is missing or damaged. */
-  missingImageCount: number;
-}
 
 /** Returns the file size, or null if the image is missing or an import would refuse it. */
 async function getExportableSize(files: FileStore, imagePath: string): Promise<number | null> {
@@ -40,23 +31,17 @@ export async function exportBackup(
   services: Services,
   world: World,
   control?: TaskControl,
-): Promise<ExportedBackup> {
+): Promise<ExportedFile> {
   const { documentFiles, cacheFiles } = services;
   const yieldPoint = createYieldPoint(control);
 
   const referencedPaths = listLiveImagePaths(world);
-  const imagePaths: string[] = [];
-  let totalImageSize = 0;
-  for (const imagePath of referencedPaths) {
-    const fileSize = await getExportableSize(documentFiles, imagePath);
-    if (fileSize !== null) {
-      imagePaths.push(imagePath);
-      totalImageSize += fileSize;
-    }
-    await yieldPoint();
-  }
-  assertWithinLimit('totalImageSize', totalImageSize, MAX_ARCHIVE_SIZE);
-  await assertFreeSpace(cacheFiles, totalImageSize);
+  const imagePaths = await selectArchiveImages(
+    cacheFiles,
+    referencedPaths,
+    (imagePath) => getExportableSize(documentFiles, imagePath),
+    yieldPoint,
+  );
 
   const totalWork = countExportedRecords(world) + imagePaths.length * RECORDS_PER_IMAGE;
   let completedWork = 0;
@@ -79,5 +64,6 @@ export async function exportBackup(
   const file = await writeTransferFile(services, { baseName: world.name, suffix }, (path) =>
     writeZipFile(cacheFiles, path, reportProgress, addMembers),
   );
-  return { file, missingImageCount: referencedPaths.length - imagePaths.length };
+  const missingImageCount = referencedPaths.length - imagePaths.length;
+  return { file, mimeType: ZIP_MIME_TYPE, missingImageCount };
 }

@@ -1,9 +1,9 @@
 import { createYieldPoint, limitToPhase, type TaskControl } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { Services } from '../../services/services';
+import type { ExportedFile } from '../../storage/archive/exportedFile';
 import { assertFreeSpace } from '../../storage/archive/freeSpace';
 import { formatFileTime, writeTransferFile } from '../../storage/archive/transferFiles';
-import type { ExportedFile } from '../exportedFile';
 import { loadFontFaces, loadImageUris, planImageSides, type FontAsset } from './bookAssets';
 import { BOOK_LIMITS, BookTooLargeError, findExceededLimit } from './bookLimits';
 import { listAvailableSections, selectSections, type BookOptions } from './bookPlan';

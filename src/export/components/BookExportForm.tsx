@@ -3,6 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { Banner } from '../../shared/components/Banner';
+import { ExportButtons } from '../../shared/fileExport/ExportButtons';
+import { useFileExport } from '../../shared/fileExport/useFileExport';
+import { ScreenFooter } from '../../shared/layout/ScreenFooter';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useFailureHandler } from '../../shared/overlay/useFailureHandler';
 import { useOverlay } from '../../shared/overlay/useOverlay';
@@ -16,12 +19,10 @@ import { describeBookLimit } from '../book/describeBookLimit';
 import { exportBook } from '../book/exportBook';
 import { suggestSmallerBook } from '../book/suggestSmallerBook';
 import { describeExportFailure } from '../describeExportFailure';
-import { useFileExport } from '../hooks/useFileExport';
 import { BookOptionsCard } from './BookOptionsCard';
 import { BookSectionList } from './BookSectionList';
 import { BookSummaryCard } from './BookSummaryCard';
 import { BookTooLargeDialog } from './BookTooLargeDialog';
-import { ExportFooter } from './ExportFooter';
 
 const LIMITS_TEXT = `A book holds up to ${describeBookLimit('entryCount')}, ${describeBookLimit('entryImageCount')} and ${describeBookLimit('imageBytes')}.`;
 
@@ -70,11 +71,13 @@ export function BookExportForm(): ReactElement {
         />
         <Text style={tw`type-caption px-4 text-center`}>{LIMITS_TEXT}</Text>
       </ScreenScrollView>
-      <ExportFooter
-        shareLabel="Export PDF"
-        fileExport={fileExport}
-        isDisabled={sections.length === 0}
-      />
+      <ScreenFooter>
+        <ExportButtons
+          shareLabel="Export PDF"
+          fileExport={fileExport}
+          isDisabled={sections.length === 0}
+        />
+      </ScreenFooter>
     </>
   );
 }

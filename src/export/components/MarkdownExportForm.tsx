@@ -8,14 +8,15 @@ import { IconBadge } from '../../shared/components/IconBadge';
 import { ListRow } from '../../shared/components/ListRow';
 import { Section } from '../../shared/components/Section';
 import { SwitchRow } from '../../shared/components/SwitchRow';
+import { ExportButtons } from '../../shared/fileExport/ExportButtons';
+import { useFileExport } from '../../shared/fileExport/useFileExport';
+import { ScreenFooter } from '../../shared/layout/ScreenFooter';
 import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useFailureHandler } from '../../shared/overlay/useFailureHandler';
 import { useServices } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { describeExportFailure } from '../describeExportFailure';
-import { useFileExport } from '../hooks/useFileExport';
 import { exportMarkdown } from '../markdown/exportMarkdown';
-import { ExportFooter } from './ExportFooter';
 import { VaultPreviewCard } from './VaultPreviewCard';
 
 export function MarkdownExportForm(): ReactElement {
@@ -50,7 +51,9 @@ export function MarkdownExportForm(): ReactElement {
           </CardList>
         </Section>
       </ScreenScrollView>
-      <ExportFooter shareLabel="Export Markdown" fileExport={fileExport} />
+      <ScreenFooter>
+        <ExportButtons shareLabel="Export Markdown" fileExport={fileExport} />
+      </ScreenFooter>
     </>
   );
 }

@@ -1,43 +1,18 @@
 import { listLiveImagePaths } from '../../domain/imagePaths';
-import { createYieldPoint, type TaskControl, type YieldPoint } from '../../domain/longTask';
+import { createYieldPoint, type TaskControl } from '../../domain/longTask';
 import { listEntries } from '../../domain/queries/entryQueries';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { Services } from '../../services/services';
-import { assertFreeSpace } from '../../storage/archive/freeSpace';
+import type { ExportedFile } from '../../storage/archive/exportedFile';
+import { selectArchiveImages } from '../../storage/archive/selectArchiveImages';
 import { formatFileTime, writeTransferFile } from '../../storage/archive/transferFiles';
-import { writeZipFile, type ZipWriter } from '../../storage/archive/writeZipFile';
-import {
-  assertWithinLimit,
-  MAX_ARCHIVE_SIZE,
-  MAX_MEMBER_COUNT,
-} from '../../storage/archive/zipLimits';
-import type { ExportedFile } from '../exportedFile';
+import { writeZipFile, ZIP_MIME_TYPE, type ZipWriter } from '../../storage/archive/writeZipFile';
+import { assertWithinLimit, MAX_MEMBER_COUNT } from '../../storage/archive/zipLimits';
 import { buildVaultIndex } from './vaultIndex';
 import { writeVaultPages } from './writeVaultPages';
 
 /** The home page and the timeline. */
 const WORLD_PAGE_COUNT = 2;
-
-/** Returns the `imagePaths` that have a file. Throws if the archive or the disk cannot hold them. */
-async function findAvailableImages(
-  { documentFiles, cacheFiles }: Services,
-  imagePaths: readonly string[],
-  yieldPoint: YieldPoint,
-): Promise<Set<string>> {
-  const availablePaths = new Set<string>();
-  let totalImageSize = 0;
-  for (const imagePath of imagePaths) {
-    const fileSize = await documentFiles.getSize(imagePath);
-    if (fileSize !== null) {
-      availablePaths.add(imagePath);
-      totalImageSize += fileSize;
-    }
-    await yieldPoint();
-  }
-  assertWithinLimit('totalImageSize', totalImageSize, MAX_ARCHIVE_SIZE);
-  await assertFreeSpace(cacheFiles, totalImageSize);
-  return availablePaths;
-}
 
 /** Writes `world`, without its trash, to the cache as a zipped vault. A failure leaves no file. */
 export async function exportMarkdown(
@@ -52,8 +27,13 @@ export async function exportMarkdown(
   assertWithinLimit('fileCount', fileCount, MAX_MEMBER_COUNT);
 
   const yieldPoint = createYieldPoint(control);
-  const availableImagePaths = await findAvailableImages(services, imagePaths, yieldPoint);
-  const index = await buildVaultIndex(world, availableImagePaths, yieldPoint);
+  const availableImagePaths = await selectArchiveImages(
+    services.cacheFiles,
+    imagePaths,
+    (imagePath) => services.documentFiles.getSize(imagePath),
+    yieldPoint,
+  );
+  const index = await buildVaultIndex(world, new Set(availableImagePaths), yieldPoint);
   let writtenCount = 0;
 
   function reportProgress(): Promise<void> {
@@ -77,6 +57,6 @@ export async function exportMarkdown(
   const file = await writeTransferFile(services, { baseName: world.name, suffix }, (path) =>
     writeZipFile(services.cacheFiles, path, reportProgress, addMembers),
   );
-  const missingImageCount = imagePaths.length - availableImagePaths.size;
-  return { file, mimeType: 'application/zip', missingImageCount };
+  const missingImageCount = imagePaths.length - availableImagePaths.length;
+  return { file, mimeType: ZIP_MIME_TYPE, missingImageCount };
 }

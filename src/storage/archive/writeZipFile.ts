@@ -4,6 +4,8 @@ import type { FileStore, WriteHandle } from '../../services/fileStore';
 import { withHandle } from './withHandle';
 import { assertWithinLimit, MAX_ARCHIVE_SIZE, MAX_MEMBER_COUNT } from './zipLimits';
 
+export const ZIP_MIME_TYPE = 'application/zip';
+
 /** On Hermes, the checksum of one chunk takes up to about 20 ms. */
 const FILE_CHUNK_SIZE = 256 * 1024;
 const TEXT_CHUNK_LENGTH = 64 * 1024;

@@ -1,4 +1,4 @@
-import type { TransferFile } from '../storage/archive/transferFiles';
+import type { TransferFile } from './transferFiles';
 
 export interface ExportedFile {
   file: TransferFile;

@@ -2,25 +2,25 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../shared/components/Button';
-import { ScreenFooter } from '../../shared/layout/ScreenFooter';
-import { useServices } from '../../shared/state/appContext';
-import type { FileExport } from '../hooks/useFileExport';
+import { Button } from '../components/Button';
+import { useServices } from '../state/appContext';
+import type { FileExport } from './useFileExport';
 
-interface ExportFooterProps {
+interface ExportButtonsProps {
   shareLabel: string;
   fileExport: FileExport;
   isDisabled?: boolean;
 }
 
-export function ExportFooter({
+/** A button for each destination that the device has, for a `ButtonRow` or a `ScreenFooter`. */
+export function ExportButtons({
   shareLabel,
   fileExport: { run, isPending },
   isDisabled = false,
-}: ExportFooterProps): ReactElement {
+}: ExportButtonsProps): ReactElement {
   const { directoryExporter } = useServices();
   return (
-    <ScreenFooter>
+    <>
       {directoryExporter && (
         <Button
           label="Save to a folder"
@@ -37,6 +37,6 @@ export function ExportFooter({
         isDisabled={isDisabled}
         onPress={() => run('shareSheet')}
       />
-    </ScreenFooter>
+    </>
   );
 }

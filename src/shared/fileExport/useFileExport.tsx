@@ -1,13 +1,13 @@
 import type { TaskControl } from '../../domain/longTask';
 import { formatCount } from '../../domain/text';
 import type { DirectoryExporter } from '../../services/documentServices';
-import { useAsyncAction, type AsyncAction } from '../../shared/hooks/useAsyncAction';
-import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
-import { showToast } from '../../shared/overlay/showToast';
-import { useOverlay } from '../../shared/overlay/useOverlay';
-import { useProgressDialog } from '../../shared/overlay/useProgressDialog';
-import { useServices } from '../../shared/state/appContext';
-import type { ExportedFile } from '../exportedFile';
+import type { ExportedFile } from '../../storage/archive/exportedFile';
+import { useAsyncAction, type AsyncAction } from '../hooks/useAsyncAction';
+import { ErrorDialog } from '../overlay/ErrorDialog';
+import { showToast } from '../overlay/showToast';
+import { useOverlay } from '../overlay/useOverlay';
+import { useProgressDialog } from '../overlay/useProgressDialog';
+import { useServices } from '../state/appContext';
 
 type Destination = 'shareSheet' | DirectoryExporter;
 
@@ -15,14 +15,19 @@ export type FileExport = AsyncAction<[destination: Destination]>;
 
 interface FileExportOptions {
   progressTitle: string;
+  savedMessage?: string;
   createFile: (control: TaskControl) => Promise<ExportedFile>;
+  /** Also called after a cancelled share, which the share sheet does not report. */
+  onSent?: () => void;
   onFailure: (error: unknown) => void;
 }
 
 /** Returns an action that creates a file behind a progress dialog and sends it to a destination. */
 export function useFileExport({
   progressTitle,
+  savedMessage = 'Saved to your folder',
   createFile,
+  onSent,
   onFailure,
 }: FileExportOptions): FileExport {
   const { shareSheet } = useServices();
@@ -33,11 +38,14 @@ export function useFileExport({
     const { file, mimeType, missingImageCount } = await runWithProgress(progressTitle, createFile);
     if (destination === 'shareSheet') {
       await shareSheet.shareFile(file.uri, mimeType);
-    } else if ((await destination.saveFile(file.uri).finally(file.remove)) === 'saved') {
-      showToast({ message: 'Saved to your folder' });
     } else {
-      return;
+      const outcome = await destination.saveFile(file.uri).finally(file.remove);
+      if (outcome === 'cancelled') {
+        return;
+      }
+      showToast({ message: savedMessage });
     }
+    onSent?.();
     if (missingImageCount > 0) {
       showOverlay(
         <ErrorDialog
