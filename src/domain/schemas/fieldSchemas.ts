@@ -79,4 +79,6 @@ export const yearTextSchema = createIntegerTextSchema(
   yearSchema,
   'Enter a whole year, such as 120 or −300',
 );
+/** Reads the text of a year input that cannot be left blank. */
+export const requiredYearTextSchema = yearTextSchema.pipe(z.number('Enter a year'));
 export const datePartTextSchema = createIntegerTextSchema(datePartSchema, DATE_PART_MESSAGE);

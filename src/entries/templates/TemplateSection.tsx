@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
-import { suggestFieldLabels } from '../../domain/fieldSuggestions/suggestTexts';
 import { MAX_CUSTOM_FIELD_LABEL_LENGTH } from '../../domain/limits';
+import { suggestFieldLabels } from '../../domain/queries/suggestTexts';
 import type { EntryType } from '../../domain/schemas/entrySchemas';
 import { customFieldLabelSchema } from '../../domain/schemas/fieldSchemas';
 import { Section } from '../../shared/components/Section';

@@ -2,7 +2,7 @@ import type { YieldPoint } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
 import type { Services } from '../../services/services';
 import { writeTransferFile } from '../../storage/archive/transferFiles';
-import { isEntry } from '../entryProfile';
+import { isEntry } from '../utils/subjects';
 import { BOOK_LIMITS, BookTooLargeError } from './bookLimits';
 import type { BookOptions, BookSection } from './bookPlan';
 import type { FontFace } from './bookStyles';

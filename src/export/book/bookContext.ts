@@ -1,7 +1,7 @@
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import type { World } from '../../domain/schemas/worldSchemas';
 import { createTagMatcher } from '../../domain/tags/tagQueries';
-import { isEntry, sortByName, type Subject } from '../entryProfile';
+import { isEntry, sortByName, type Subject } from '../utils/subjects';
 import {
   listAvailableSections,
   selectSections,

@@ -1,5 +1,5 @@
 import type { Entry } from '../../domain/schemas/entrySchemas';
-import { isEntry } from '../entryProfile';
+import { isEntry } from '../utils/subjects';
 import type { BookOptions, BookSection } from './bookPlan';
 
 /** The printer takes the whole book as one string, so the limits bound its memory. */

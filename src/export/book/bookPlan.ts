@@ -6,7 +6,7 @@ import type { World } from '../../domain/schemas/worldSchemas';
 import { createTagMatcher } from '../../domain/tags/tagQueries';
 import { formatCount } from '../../domain/text';
 import { listTimelineEntries } from '../../domain/timeline/markers';
-import type { Subject } from '../entryProfile';
+import type { Subject } from '../utils/subjects';
 
 export type SectionId = EntryType | 'timeline' | 'chart' | 'map';
 

@@ -1,6 +1,6 @@
 import { createYieldPoint } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
-import { isEntry } from '../entryProfile';
+import { isEntry } from '../utils/subjects';
 import { createBook, type Book } from './bookContext';
 import type { BookOptions, BookSection } from './bookPlan';
 import { buildStyleSheet, type FontFace } from './bookStyles';

@@ -3,11 +3,11 @@ import type { Entry } from '../../domain/schemas/entrySchemas';
 import { joinDetails } from '../../domain/text';
 import {
   describeCategory,
-  isEntry,
   listReferenceGroups,
   listTextFields,
   type Reference,
-} from '../entryProfile';
+} from '../utils/entryProfile';
+import { isEntry } from '../utils/subjects';
 import { renderName, type Book } from './bookContext';
 import { markup, type Content, type Markup } from './markup';
 import { renderNotes } from './renderNotes';

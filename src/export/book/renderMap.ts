@@ -1,5 +1,5 @@
 import type { WorldMap } from '../../domain/schemas/mapSchemas';
-import { listPinnedEntries, type PinnedEntry } from '../entryProfile';
+import { listPinnedEntries, type PinnedEntry } from '../utils/pinnedEntries';
 import { renderName, type Book } from './bookContext';
 import { formatPercentage, getFigureWidth } from './bookStyles';
 import { markup, type Markup } from './markup';

@@ -1,4 +1,4 @@
-import { isEntry } from '../entryProfile';
+import { isEntry } from '../utils/subjects';
 import { BOOK_LIMITS, countBookEntries, type BookLimitName } from './bookLimits';
 import type { BookOptions, BookSection } from './bookPlan';
 

@@ -18,7 +18,7 @@ import { DEFAULT_BOOK_OPTIONS, listAvailableSections, selectSections } from '../
 import { describeBookLimit } from '../book/describeBookLimit';
 import { exportBook } from '../book/exportBook';
 import { suggestSmallerBook } from '../book/suggestSmallerBook';
-import { describeExportFailure } from '../describeExportFailure';
+import { describeExportFailure } from '../utils/describeExportFailure';
 import { BookOptionsCard } from './BookOptionsCard';
 import { BookSectionList } from './BookSectionList';
 import { BookSummaryCard } from './BookSummaryCard';

@@ -15,8 +15,8 @@ import { ScreenScrollView } from '../../shared/layout/ScreenScrollView';
 import { useFailureHandler } from '../../shared/overlay/useFailureHandler';
 import { useServices } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
-import { describeExportFailure } from '../describeExportFailure';
 import { exportMarkdown } from '../markdown/exportMarkdown';
+import { describeExportFailure } from '../utils/describeExportFailure';
 import { VaultPreviewCard } from './VaultPreviewCard';
 
 export function MarkdownExportForm(): ReactElement {

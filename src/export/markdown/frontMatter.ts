@@ -2,7 +2,7 @@ import { dump } from 'js-yaml';
 
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import type { Entry } from '../../domain/schemas/entrySchemas';
-import { describeCategory } from '../entryProfile';
+import { describeCategory } from '../utils/entryProfile';
 
 type Properties = Record<string, string | number | boolean | string[] | null>;
 

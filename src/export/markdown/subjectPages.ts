@@ -4,13 +4,8 @@ import { listEntryStats } from '../../domain/queries/entryStats';
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import type { WorldMap } from '../../domain/schemas/mapSchemas';
 import { joinDetails } from '../../domain/text';
-import {
-  listPinnedEntries,
-  listReferenceGroups,
-  listTextFields,
-  type PinnedEntry,
-  type Reference,
-} from '../entryProfile';
+import { listReferenceGroups, listTextFields, type Reference } from '../utils/entryProfile';
+import { listPinnedEntries, type PinnedEntry } from '../utils/pinnedEntries';
 import { formatFrontMatter, getEntryProperties } from './frontMatter';
 import {
   escapeLine,

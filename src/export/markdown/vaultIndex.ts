@@ -6,7 +6,7 @@ import type { World } from '../../domain/schemas/worldSchemas';
 import { sortEntriesByName } from '../../domain/search/searchEntries';
 import { foldText } from '../../domain/text';
 import { toSafeBaseName } from '../../storage/archive/transferFiles';
-import { sortByName, type Subject } from '../entryProfile';
+import { sortByName, type Subject } from '../utils/subjects';
 import { toLinkLabel } from './markdownText';
 
 export const IMAGE_DIRECTORY = 'Images';

@@ -1,5 +1,5 @@
 import type { YieldPoint } from '../../domain/longTask';
-import { isEntry } from '../entryProfile';
+import { isEntry } from '../utils/subjects';
 import { formatEntryPage, formatMapPage } from './subjectPages';
 import type { VaultIndex } from './vaultIndex';
 import { formatHomePage, formatTimelinePage } from './worldPages';

@@ -5,7 +5,7 @@ import { Screen } from '../../shared/layout/Screen';
 import { useWorld } from '../../shared/state/useWorld';
 import { BookExportForm } from '../components/BookExportForm';
 import { NothingToExport } from '../components/NothingToExport';
-import { isWorldEmpty } from '../isWorldEmpty';
+import { isWorldEmpty } from '../utils/isWorldEmpty';
 
 export function BookExportScreen(): ReactElement {
   const world = useWorld();

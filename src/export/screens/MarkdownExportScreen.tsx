@@ -5,7 +5,7 @@ import { Screen } from '../../shared/layout/Screen';
 import { useWorld } from '../../shared/state/useWorld';
 import { MarkdownExportForm } from '../components/MarkdownExportForm';
 import { NothingToExport } from '../components/NothingToExport';
-import { isWorldEmpty } from '../isWorldEmpty';
+import { isWorldEmpty } from '../utils/isWorldEmpty';
 
 export function MarkdownExportScreen(): ReactElement {
   const world = useWorld();

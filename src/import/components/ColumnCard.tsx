@@ -9,8 +9,8 @@ import type { ColumnTarget, RowType } from '../mapping/columnTargets';
 import { getTargetLabel } from '../mapping/getTargetLabel';
 import type { Column } from '../mapping/mapping';
 import { abbreviateText, summarizeCells } from '../planning/rowReport';
+import { getTargetAccent, TARGET_ICONS } from '../utils/importAppearance';
 import { ColumnTargetSheet } from './ColumnTargetSheet';
-import { getTargetAccent, TARGET_ICONS } from './importAppearance';
 import { Pill } from './Pill';
 
 interface ColumnCardProps {

@@ -5,8 +5,8 @@ import { listTargets, type ColumnTarget, type RowType } from '../mapping/columnT
 import { getTargetLabel } from '../mapping/getTargetLabel';
 import type { Column } from '../mapping/mapping';
 import { quoteText } from '../planning/rowReport';
+import { getTargetAccent, TARGET_ICONS } from '../utils/importAppearance';
 import { ChoiceSheet } from './ChoiceSheet';
-import { getTargetAccent, TARGET_ICONS } from './importAppearance';
 
 const CONNECTION_DESCRIPTION = 'Found by name, or created';
 

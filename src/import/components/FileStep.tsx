@@ -8,7 +8,7 @@ import { Button } from '../../shared/components/Button';
 import { EmptyPage } from '../../shared/layout/EmptyPage';
 import { Screen } from '../../shared/layout/Screen';
 import { useTheme } from '../../shared/theme/useTheme';
-import { MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../importLimits';
+import { MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../utils/importLimits';
 import { ExampleTable } from './ExampleTable';
 
 const LIMITS_TEXT = `CSV or TSV, up to ${formatCount(MAX_ROW_COUNT, 'row')}, ${MAX_COLUMN_COUNT} columns and ${MAX_FILE_MEGABYTES}\u00A0MB. The file stays on this device.`;

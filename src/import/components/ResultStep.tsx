@@ -9,7 +9,7 @@ import { showToast } from '../../shared/overlay/showToast';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { describeImportedRows } from '../planning/describePlan';
 import type { ImportPlan } from '../planning/importPlan';
-import { getRowTypeAccent } from './importAppearance';
+import { getRowTypeAccent } from '../utils/importAppearance';
 import { PlanList } from './PlanList';
 import { PlanSummary } from './PlanSummary';
 import { ResultCard } from './ResultCard';

@@ -8,7 +8,7 @@ import { ColumnGrid } from '../../shared/layout/ColumnGrid';
 import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
 import { useTheme } from '../../shared/theme/useTheme';
 import { ROW_TYPES, type RowType } from '../mapping/columnTargets';
-import { getRowTypeAccent, ROW_TYPE_ICONS } from './importAppearance';
+import { getRowTypeAccent, ROW_TYPE_ICONS } from '../utils/importAppearance';
 
 interface RowTypePickerProps {
   value: RowType;

@@ -3,7 +3,7 @@ import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { ErrorDialog } from '../../shared/overlay/ErrorDialog';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useServices } from '../../shared/state/appContext';
-import { SpreadsheetError } from '../SpreadsheetError';
+import { SpreadsheetError } from '../utils/spreadsheetErrors';
 
 const UNEXPECTED_FAILURE_MESSAGE =
   'Nothing has changed. Check that the file is on this device and that there’s some free storage, then try again.';

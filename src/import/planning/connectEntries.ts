@@ -1,8 +1,8 @@
 import type { YieldPoint } from '../../domain/longTask';
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import { formatNumber } from '../../domain/text';
-import { MAX_NEW_RECORD_COUNT } from '../importLimits';
-import { createLimitError } from '../SpreadsheetError';
+import { MAX_NEW_RECORD_COUNT } from '../utils/importLimits';
+import { createLimitError } from '../utils/spreadsheetErrors';
 import type { EntryDraft } from './entryDraft';
 import type { PlanningContext, RowResults } from './importPlan';
 import { quoteText } from './rowReport';

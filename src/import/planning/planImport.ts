@@ -11,8 +11,8 @@ import { getCollectionSchema } from '../../domain/schemas/compiledSchemas';
 import type { ChartPosition } from '../../domain/schemas/connectionSchemas';
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import type { World } from '../../domain/schemas/worldSchemas';
-import { MAX_ARRANGED_CHARACTER_COUNT } from '../importLimits';
 import type { Mapping } from '../mapping/mapping';
+import { MAX_ARRANGED_CHARACTER_COUNT } from '../utils/importLimits';
 import { applyImport } from './applyImport';
 import { createEntryRegistry } from './entryRegistry';
 import {

@@ -1,5 +1,5 @@
-import { MAX_FILE_MEGABYTES } from '../importLimits';
-import { createLimitError, SpreadsheetError } from '../SpreadsheetError';
+import { MAX_FILE_MEGABYTES } from '../utils/importLimits';
+import { createLimitError, SpreadsheetError } from '../utils/spreadsheetErrors';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Excel, Numbers and OpenDocument workbooks are ZIP archives. */

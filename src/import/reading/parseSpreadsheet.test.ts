@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { parseCsv } from '../../../dev/testing/spreadsheets';
 import { createYieldPoint, TaskCancelledError } from '../../domain/longTask';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../importLimits';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../utils/importLimits';
 import { parseSpreadsheet } from './parseSpreadsheet';
 
 async function parseCells(text: string): Promise<(readonly string[])[]> {

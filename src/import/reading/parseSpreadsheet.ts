@@ -2,8 +2,8 @@ import Papa, { type ParseResult, type Parser } from 'papaparse';
 
 import type { YieldPoint } from '../../domain/longTask';
 import { formatCount } from '../../domain/text';
-import { MAX_COLUMN_COUNT, MAX_FILLED_CELL_COUNT, MAX_ROW_COUNT } from '../importLimits';
-import { createLimitError, SpreadsheetError } from '../SpreadsheetError';
+import { MAX_COLUMN_COUNT, MAX_FILLED_CELL_COUNT, MAX_ROW_COUNT } from '../utils/importLimits';
+import { createLimitError, SpreadsheetError } from '../utils/spreadsheetErrors';
 import { decodeSpreadsheet } from './decodeSpreadsheet';
 import { detectDelimiter } from './detectDelimiter';
 

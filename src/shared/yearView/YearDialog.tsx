@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
+import { requiredYearTextSchema } from '../../domain/schemas/fieldSchemas';
 import { toIntegerText } from '../../domain/years';
-import { requiredYearTextSchema } from '../../domain/yearView/requiredYearTextSchema';
 import { Button } from '../components/Button';
 import { FormYearInput } from '../forms/FormYearInput';
 import { Dialog } from '../overlay/Dialog';

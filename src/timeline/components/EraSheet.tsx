@@ -6,10 +6,9 @@ import * as z from 'zod';
 
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { putRecords, removeRecords } from '../../domain/mutations/recordMutations';
-import { nameSchema } from '../../domain/schemas/fieldSchemas';
+import { nameSchema, requiredYearTextSchema } from '../../domain/schemas/fieldSchemas';
 import type { Era } from '../../domain/schemas/historySchemas';
 import { toIntegerText } from '../../domain/years';
-import { requiredYearTextSchema } from '../../domain/yearView/requiredYearTextSchema';
 import { Button } from '../../shared/components/Button';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
 import { FormSheet } from '../../shared/forms/FormSheet';

@@ -3,8 +3,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { requiredYearTextSchema } from '../../domain/schemas/fieldSchemas';
 import type { TimelineRow } from '../../domain/timeline/timelineRows';
-import { requiredYearTextSchema } from '../../domain/yearView/requiredYearTextSchema';
 import { Touchable } from '../../shared/components/Touchable';
 import { FieldMessage } from '../../shared/forms/FieldMessage';
 import { YearInput } from '../../shared/forms/YearInput';

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { suggestFieldLabels } from '../../../domain/fieldSuggestions/suggestTexts';
+import { suggestFieldLabels } from '../../../domain/queries/suggestTexts';
 import { useWorld } from '../../../shared/state/useWorld';
 import { SuggestionChips } from '../../components/SuggestionChips';
 import type { SectionProps } from '../form/formSchema';

@@ -1,7 +1,7 @@
 import Signature from 'lucide-react-native/icons/signature';
 import Tag from 'lucide-react-native/icons/tag';
 
-import { listWorldAliases, suggestTexts } from '../../../domain/fieldSuggestions/suggestTexts';
+import { listWorldAliases, suggestTexts } from '../../../domain/queries/suggestTexts';
 import type { World } from '../../../domain/schemas/worldSchemas';
 import { listWorldTags } from '../../../domain/tags/tagQueries';
 import type { EntryForm } from '../form/formSchema';

@@ -1,11 +1,14 @@
-import { formatNumber } from '../domain/text';
-import { describeLowStorage, type FailureDescription } from '../shared/overlay/describeLowStorage';
-import { BYTES_PER_MEGABYTE } from '../storage/archive/freeSpace';
+import { formatNumber } from '../../domain/text';
+import {
+  describeLowStorage,
+  type FailureDescription,
+} from '../../shared/overlay/describeLowStorage';
+import { BYTES_PER_MEGABYTE } from '../../storage/archive/freeSpace';
 import {
   ArchiveTooLargeError,
   MAX_ARCHIVE_SIZE,
   MAX_MEMBER_COUNT,
-} from '../storage/archive/zipLimits';
+} from '../../storage/archive/zipLimits';
 
 export function describeExportFailure(error: unknown): FailureDescription {
   if (error instanceof ArchiveTooLargeError) {

@@ -1,19 +1,15 @@
-import { CATEGORY_LABELS, getCategoryLabel, LOCATION_LABELS } from '../domain/entryTypes';
-import { compareByName } from '../domain/nameOrder';
+import { CATEGORY_LABELS, getCategoryLabel, LOCATION_LABELS } from '../../domain/entryTypes';
 import {
   getEntryConnections,
   type RelationshipConnection,
-} from '../domain/queries/entryConnections';
-import { getEntry, listCustomFields } from '../domain/queries/entryQueries';
-import { findMap, listMapPins } from '../domain/queries/mapQueries';
-import type { Entry } from '../domain/schemas/entrySchemas';
-import type { Pin, WorldMap } from '../domain/schemas/mapSchemas';
-import type { World } from '../domain/schemas/worldSchemas';
-import { compareText, joinDetails } from '../domain/text';
-import { formatPeriod, getConnectionPeriod } from '../domain/years';
-
-/** A record that has its own article in the book and its own file in the vault. */
-export type Subject = Entry | WorldMap;
+} from '../../domain/queries/entryConnections';
+import { getEntry, listCustomFields } from '../../domain/queries/entryQueries';
+import { findMap } from '../../domain/queries/mapQueries';
+import type { Entry } from '../../domain/schemas/entrySchemas';
+import type { World } from '../../domain/schemas/worldSchemas';
+import { joinDetails } from '../../domain/text';
+import { formatPeriod, getConnectionPeriod } from '../../domain/years';
+import type { Subject } from './subjects';
 
 export interface Reference {
   target: Subject;
@@ -28,22 +24,6 @@ export interface Reference {
 interface ReferenceGroup {
   title: string;
   references: Reference[];
-}
-
-export interface PinnedEntry {
-  pin: Pin;
-  entry: Entry;
-}
-
-export function isEntry(subject: Subject): subject is Entry {
-  return 'type' in subject;
-}
-
-/** The id orders equal names, so that each export numbers them in the same way. */
-export function sortByName<Item extends Subject>(subjects: readonly Item[]): Item[] {
-  return [...subjects].sort(
-    (first, second) => compareByName(first, second) || compareText(first.id, second.id),
-  );
 }
 
 /** Returns for example "Guild · Mapmakers", "Guild" or "Organisation". */
@@ -101,11 +81,4 @@ export function listReferenceGroups(world: World, entry: Entry): ReferenceGroup[
       references: pins.map(({ map, pin }) => ({ target: map, note: pin.note })),
     },
   ].filter(({ references }) => references.length > 0);
-}
-
-/** Returns the pins of `map` from top to bottom. */
-export function listPinnedEntries(world: World, map: WorldMap): PinnedEntry[] {
-  return listMapPins(world, map.id)
-    .sort((first, second) => first.y - second.y || first.x - second.x)
-    .map((pin) => ({ pin, entry: getEntry(world, pin.entityType, pin.entityId) }));
 }

@@ -1,9 +1,9 @@
 import { countTexts, type TextCount } from '../countTexts';
 import { memoizeByReference } from '../memoize';
-import { listEntries, listEntriesOfType } from '../queries/entryQueries';
 import type { Entry, EntryType } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { foldText, toMatchKey } from '../text';
+import { listEntries, listEntriesOfType } from './entryQueries';
 
 const MAX_SUGGESTION_COUNT = 6;
 

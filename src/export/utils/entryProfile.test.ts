@@ -3,7 +3,7 @@ import {
   buildOrganisation,
   buildRelationship,
   buildWorld,
-} from '../../dev/testing/builders';
+} from '../../../dev/testing/builders';
 import { describeCategory, listReferenceGroups } from './entryProfile';
 
 const mentor = buildCharacter();
