@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { createYieldPoint } from '../../domain/longTask';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { showToast } from '../../shared/overlay/showToast';
+import { useFailureHandler } from '../../shared/overlay/useFailureHandler';
 import { useProgressDialog } from '../../shared/overlay/useProgressDialog';
 import { useServices } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -17,7 +18,7 @@ import type { ImportPlan } from '../planning/importPlan';
 import { planImport } from '../planning/planImport';
 import { undoImport } from '../planning/undoImport';
 import { readPickedSpreadsheet } from '../reading/readPickedSpreadsheet';
-import { useImportTask } from './useImportTask';
+import { describeImportFailure } from '../utils/describeImportFailure';
 
 /** Back, or Undo in the result, returns to `previous`. Without one, Back leaves the screen. */
 type ImportStep =
@@ -48,7 +49,10 @@ export function useImportFlow(initialRowType: RowType): ImportFlow {
   const world = useWorld();
   const updateWorld = useWorldUpdate();
   const runWithProgress = useProgressDialog();
-  const runTask = useImportTask();
+  const handleFailure = useFailureHandler(describeImportFailure);
+  const { run: runTask } = useAsyncAction((task: () => Promise<void>) =>
+    task().catch(handleFailure),
+  );
   const [step, setStep] = useState<ImportStep>({ name: 'file' });
 
   async function readFile(): Promise<void> {
