@@ -2,6 +2,21 @@ import type { Character, Entry } from './schemas/entrySchemas';
 import { formatNumber } from './text';
 import { formatPeriod, formatYear, isYearInPeriod, type Period } from './years';
 
+/** Returns the years in which `entry` exists. An event with no `endYear` lasts for one year. */
+export function getEntryPeriod(entry: Entry): Period {
+  switch (entry.type) {
+    case 'character':
+    case 'organisation':
+      return entry;
+    case 'event':
+      return { startYear: entry.startYear, endYear: entry.endYear ?? entry.startYear };
+    case 'item':
+      return { startYear: entry.year, endYear: null };
+    case 'location':
+      return { startYear: null, endYear: null };
+  }
+}
+
 /** Returns the age of `character` in `year`, or null if it is unknown or outside the lifespan. */
 export function getAgeInYear(character: Character, year: number | null): number | null {
   if (year === null || character.startYear === null || !isYearInPeriod(year, character)) {
@@ -33,10 +48,7 @@ export function formatEntryYears(entry: Entry, yearLabel = ''): string {
     case 'organisation':
       return formatSpan(entry, 'present', yearLabel);
     case 'event':
-      return formatPeriod(
-        { startYear: entry.startYear, endYear: entry.endYear ?? entry.startYear },
-        yearLabel,
-      );
+      return formatPeriod(getEntryPeriod(entry), yearLabel);
     case 'item':
       return entry.year === null ? '' : formatYear(entry.year, yearLabel);
     case 'location':

@@ -27,6 +27,11 @@ export function getCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
+export function getMidpoint(first: Point, second: Point): Point {
+  'worklet';
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
 export function containsPoint(rect: Rect, point: Point): boolean {
   'worklet';
   return (

@@ -21,6 +21,14 @@ export function compareByName(first: NamedRecord, second: NamedRecord): number {
   );
 }
 
+/** Gives equal names an order that does not depend on the order of their collection. */
+export function compareByNameAndId(
+  first: NamedRecord & { id: string },
+  second: NamedRecord & { id: string },
+): number {
+  return compareByName(first, second) || compareText(first.id, second.id);
+}
+
 /** Has the order of `compareByName`, but is faster: the sort of the keys calls no comparator. */
 export function* sortByNameInSteps<Value extends NamedRecord>(
   records: readonly Value[],

@@ -27,6 +27,19 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCodePoints(text) > maxLength;
+}
+
+/** Returns at most `maxLength` code points of `text`, the last being an ellipsis if it is cut. */
+export function truncateText(text: string, maxLength: number): string {
+  if (!exceedsLength(text, maxLength)) {
+    return text;
+  }
+  const codePoints = [...text.slice(0, 2 * maxLength)];
+  return `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}
+
 /** Removes differences of case, diacritics, character width, kana script and quote style. */
 export function foldText(text: string): string {
   return text

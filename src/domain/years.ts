@@ -1,7 +1,15 @@
+import { MIN_YEAR } from './limits';
+
 /** An inclusive range of years. A null bound is unknown or open. */
 export interface Period {
   startYear: number | null;
   endYear: number | null;
+}
+
+/** The years of a membership or a relationship. */
+interface ConnectionYears {
+  fromYear: number | null;
+  toYear: number | null;
 }
 
 const MINUS_SIGN = '−';
@@ -57,12 +65,17 @@ export function formatPeriod({ startYear, endYear }: Period, yearLabel = ''): st
   return `${formatYear(startYear)} – ${formatYear(endYear, yearLabel)}`;
 }
 
-/** Returns the period of a membership or a relationship. */
-export function getConnectionPeriod(connection: {
-  fromYear: number | null;
-  toYear: number | null;
-}): Period {
-  return { startYear: connection.fromYear, endYear: connection.toYear };
+export function getConnectionPeriod({ fromYear, toYear }: ConnectionYears): Period {
+  return { startYear: fromYear, endYear: toYear };
+}
+
+export function isConnectionDated({ fromYear, toYear }: ConnectionYears): boolean {
+  return fromYear !== null || toYear !== null;
+}
+
+/** A null `fromYear` sorts first. */
+export function compareByFromYear(first: ConnectionYears, second: ConnectionYears): number {
+  return (first.fromYear ?? MIN_YEAR) - (second.fromYear ?? MIN_YEAR);
 }
 
 export function isPeriodOrdered({ startYear, endYear }: Period): boolean {

@@ -1,10 +1,6 @@
+import type { Size } from '../../domain/geometry';
 import type { FileStore, ReadHandle } from '../../services/fileStore';
 import { withHandle } from '../../storage/archive/withHandle';
-
-interface ImageSize {
-  width: number;
-  height: number;
-}
 
 const PNG_SIGNATURE_START = 0x89504e47;
 /** The signature, then the length, type, width and height of the IHDR chunk. */
@@ -32,7 +28,7 @@ async function readView(
   return new DataView(bytes.buffer, bytes.byteOffset, length);
 }
 
-async function readPngSize(input: ReadHandle): Promise<ImageSize | null> {
+async function readPngSize(input: ReadHandle): Promise<Size | null> {
   const header = await readView(input, 0, PNG_HEADER_LENGTH);
   if (header?.getUint32(0) !== PNG_SIGNATURE_START) {
     return null;
@@ -40,7 +36,7 @@ async function readPngSize(input: ReadHandle): Promise<ImageSize | null> {
   return { width: header.getUint32(16), height: header.getUint32(20) };
 }
 
-async function readJpegSize(input: ReadHandle): Promise<ImageSize | null> {
+async function readJpegSize(input: ReadHandle): Promise<Size | null> {
   const start = await readView(input, 0, JPEG_MARKER_LENGTH);
   if (start?.getUint16(0) !== JPEG_START_MARKER) {
     return null;
@@ -62,7 +58,7 @@ async function readJpegSize(input: ReadHandle): Promise<ImageSize | null> {
 }
 
 /** Returns the pixel size in the header of a JPEG or PNG file, or null for any other file. */
-export function readImageSize(files: FileStore, path: string): Promise<ImageSize | null> {
+export function readImageSize(files: FileStore, path: string): Promise<Size | null> {
   return withHandle(
     files.openForReading(path),
     async (input) => (await readJpegSize(input)) ?? readPngSize(input),

@@ -7,6 +7,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 
+import { truncateText } from '../../domain/text';
 import { Chip } from '../../shared/components/Chip';
 import { ChipBar } from '../../shared/components/ChipBar';
 import { EntryPickerSheet } from '../../shared/entries/EntryPickerSheet';
@@ -24,13 +25,6 @@ interface ChartToolbarProps {
   filterState: ChartFilterState;
   viewport: ViewportController;
   onArrange: () => void;
-}
-
-function truncateName(name: string): string {
-  const codePoints = [...name];
-  return codePoints.length > MAX_CHIP_NAME_LENGTH
-    ? `${codePoints.slice(0, MAX_CHIP_NAME_LENGTH - 1).join('')}…`
-    : name;
 }
 
 export function ChartToolbar({
@@ -58,7 +52,7 @@ export function ChartToolbar({
     <ChipBar>
       {focusCharacter ? (
         <Chip
-          label={truncateName(focusCharacter.name)}
+          label={truncateText(focusCharacter.name, MAX_CHIP_NAME_LENGTH)}
           accessibleName={`Focus on ${focusCharacter.name}`}
           icon={Focus}
           trailingIcon={X}

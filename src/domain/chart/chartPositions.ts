@@ -1,9 +1,8 @@
-import { getCenter, type Point } from '../geometry';
+import { getCenter, getMidpoint, type Point } from '../geometry';
 import { memoizeByCollections } from '../memoizeByCollections';
 import { putRecords } from '../mutations/recordMutations';
-import { compareByName } from '../nameOrder';
+import { compareByNameAndId } from '../nameOrder';
 import type { World } from '../schemas/worldSchemas';
-import { compareText } from '../text';
 import { getChartBounds } from './chartBounds';
 import { getCenteredRect, getLabelSize } from './chartMetrics';
 import { createSlotFinder, indexFootprints } from './freeSlots';
@@ -29,7 +28,7 @@ function indexOccupiedRects(world: World): RectIndex {
     const source = positions.get(relationship.sourceCharacterId);
     const target = positions.get(relationship.targetCharacterId);
     if (source && target) {
-      const midpoint = { x: (source.x + target.x) / 2, y: (source.y + target.y) / 2 };
+      const midpoint = getMidpoint(source, target);
       index.add(getCenteredRect(midpoint, getLabelSize(relationship, 1)));
     }
   }
@@ -46,7 +45,7 @@ export const resolveChartPositions = memoizeByCollections(
     const storedPositions = getStoredPositions(world);
     const unplacedCharacters = world.characters
       .filter(({ id }) => !storedPositions.has(id))
-      .sort((first, second) => compareByName(first, second) || compareText(first.id, second.id));
+      .sort(compareByNameAndId);
     if (unplacedCharacters.length === 0) {
       return storedPositions;
     }

@@ -1,6 +1,6 @@
 // These functions also run on the UI thread during a drag. A worklet captures the functions that
 // it calls when it is defined, so each callee comes first.
-import type { Point, Size } from '../geometry';
+import { getMidpoint, type Point, type Size } from '../geometry';
 import { NODE_RADIUS } from './chartMetrics';
 
 const ARROWHEAD_LENGTH = 13;
@@ -52,7 +52,7 @@ export function getEdgeCurve(
 ): EdgeCurve {
   'worklet';
   const direction = getDirection(source, target);
-  const midpoint = { x: (source.x + target.x) / 2, y: (source.y + target.y) / 2 };
+  const midpoint = getMidpoint(source, target);
   const control = movePoint(midpoint, { x: -direction.y, y: direction.x }, 2 * bend);
   const sourceDirection = getDirection(source, control);
   const targetDirection = getDirection(target, control);

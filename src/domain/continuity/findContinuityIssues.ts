@@ -1,10 +1,10 @@
+import { getEntryPeriod } from '../entryYears';
 import { memoizeByCollections } from '../memoizeByCollections';
 import { getEntry } from '../queries/entryQueries';
 import type { Membership, Relationship } from '../schemas/connectionSchemas';
 import type { Character, Item, Organisation, WorldEvent } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
-import { getConnectionPeriod } from '../years';
-import { getEntryPeriod } from '../yearView/yearState';
+import { getConnectionPeriod, isConnectionDated } from '../years';
 import { findDisjointConflict, listBoundConflicts, type YearConflict } from './yearConflicts';
 
 /** A `year` of the record `source` that lies outside the period of the entry `subject`. */
@@ -37,14 +37,10 @@ function findEventIssues(world: World): ContinuityFinding[] {
   return findings;
 }
 
-function isDated({ fromYear, toYear }: Membership | Relationship): boolean {
-  return fromYear !== null || toYear !== null;
-}
-
 /** A membership must lie within the period of the organisation and the life of the member. */
 function findMembershipIssues(world: World): ContinuityFinding[] {
   const findings: ContinuityFinding[] = [];
-  for (const source of world.memberships.filter(isDated)) {
+  for (const source of world.memberships.filter(isConnectionDated)) {
     const organisation = getEntry(world, 'organisation', source.organisationId);
     const member = getEntry(world, 'character', source.characterId);
     for (const subject of [organisation, member]) {
@@ -59,7 +55,7 @@ function findMembershipIssues(world: World): ContinuityFinding[] {
 /** A relationship must lie within the lives of both characters. */
 function findRelationshipIssues(world: World): ContinuityFinding[] {
   const findings: ContinuityFinding[] = [];
-  for (const source of world.relationships.filter(isDated)) {
+  for (const source of world.relationships.filter(isConnectionDated)) {
     const first = getEntry(world, 'character', source.sourceCharacterId);
     const second = getEntry(world, 'character', source.targetCharacterId);
     for (const subject of [first, second]) {

@@ -1,6 +1,6 @@
+import { getEntryPeriod } from '../entryYears';
 import type { Entry } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
-import { getEntryPeriod } from '../yearView/yearState';
 
 function hasSamePeriod(previousEntry: Entry, entry: Entry | undefined): boolean {
   if (previousEntry.id !== entry?.id) {

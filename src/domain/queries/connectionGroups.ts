@@ -1,13 +1,12 @@
 import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../entryTypes';
 import { formatAge, formatEntryYears, getAgeInYear } from '../entryYears';
 import { groupBy } from '../groupBy';
-import { MIN_YEAR } from '../limits';
 import { compareByName } from '../nameOrder';
 import type { Character, Entry, EntryType, WorldEvent } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { joinDetails } from '../text';
 import { compareMarkers } from '../timeline/markerOrder';
-import { formatPeriod, getConnectionPeriod } from '../years';
+import { compareByFromYear, formatPeriod, getConnectionPeriod } from '../years';
 import { listIncomingLinks, listMemberships, listOutgoingLinks } from './connectionQueries';
 import { getEntry } from './entryQueries';
 import { listEntriesAtLocation } from './locationQueries';
@@ -57,7 +56,7 @@ function getMembershipGroup(world: World, subject: Entry): ConnectionGroup {
   const isOrganisation = subject.type === 'organisation';
   const type = isOrganisation ? 'character' : 'organisation';
   const connections = listMemberships(world, subject.id)
-    .sort((first, second) => (first.fromYear ?? MIN_YEAR) - (second.fromYear ?? MIN_YEAR))
+    .sort(compareByFromYear)
     .map((membership) => ({
       key: membership.id,
       entry: getEntry(world, type, membership[`${type}Id`]),

@@ -1,11 +1,10 @@
-import { MIN_YEAR } from '../limits';
 import { compareByName } from '../nameOrder';
 import type { Relationship } from '../schemas/connectionSchemas';
 import type { Entry } from '../schemas/entrySchemas';
 import type { Pin, WorldMap } from '../schemas/mapSchemas';
 import type { World } from '../schemas/worldSchemas';
 import { compareText, joinDetails } from '../text';
-import { formatPeriod, getConnectionPeriod } from '../years';
+import { compareByFromYear, formatPeriod, getConnectionPeriod } from '../years';
 import { listConnectionGroups, type Connection, type ConnectionGroup } from './connectionGroups';
 import { listRelationships } from './connectionQueries';
 import { getEntry } from './entryQueries';
@@ -51,7 +50,7 @@ function compareRelationships(
 ): number {
   return (
     compareByName(first.entry, second.entry) ||
-    (first.relationship.fromYear ?? MIN_YEAR) - (second.relationship.fromYear ?? MIN_YEAR) ||
+    compareByFromYear(first.relationship, second.relationship) ||
     compareText(first.relationship.label, second.relationship.label)
   );
 }

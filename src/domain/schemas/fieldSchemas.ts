@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import * as limits from '../limits';
-import { countCodePoints, formatNumber } from '../text';
+import { exceedsLength, formatNumber } from '../text';
 import { parseInteger } from '../years';
 
 export const PERIOD_ORDER_MESSAGE = 'End year is before start year';
@@ -11,7 +11,7 @@ const MAX_IDENTIFIER_LENGTH = 255;
 
 function limitLength(schema: z.ZodString, maxLength: number): z.ZodString {
   return schema.refine(
-    (text) => text.length <= maxLength || countCodePoints(text) <= maxLength,
+    (text) => !exceedsLength(text, maxLength),
     `Use at most ${formatNumber(maxLength)} characters`,
   );
 }

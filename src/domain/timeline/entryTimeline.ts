@@ -1,5 +1,4 @@
 import { formatAge, getAgeInYear } from '../entryYears';
-import { MIN_YEAR } from '../limits';
 import {
   listIncomingLinks,
   listMemberships,
@@ -10,7 +9,7 @@ import type { Membership, Relationship } from '../schemas/connectionSchemas';
 import type { Character, Organisation } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { joinDetails } from '../text';
-import { getConnectionPeriod } from '../years';
+import { compareByFromYear, getConnectionPeriod, isConnectionDated } from '../years';
 import { describeMarker, type MarkerText } from './describeMarker';
 import { compareByYear, compareMarkers } from './markerOrder';
 import { createMarkers, listEntryMarkers, type TimelineMarker } from './markers';
@@ -35,12 +34,10 @@ function getConnectedEntry(
 }
 
 function listConnectedMarkers(world: World, subjectId: string): TimelineMarker[] {
-  const datedRelationships = listRelationships(world, subjectId).filter(
-    ({ fromYear, toYear }) => fromYear !== null || toYear !== null,
-  );
+  const datedRelationships = listRelationships(world, subjectId).filter(isConnectionDated);
   // In a year in which one connection replaces another, this order puts the ending one first.
   const connectionMarkers = [...listMemberships(world, subjectId), ...datedRelationships]
-    .sort((first, second) => (first.fromYear ?? MIN_YEAR) - (second.fromYear ?? MIN_YEAR))
+    .sort(compareByFromYear)
     .flatMap((connection) =>
       createMarkers(
         getConnectedEntry(world, connection, subjectId),

@@ -1,9 +1,8 @@
 import { groupBy } from '../groupBy';
 import { MAX_DATE_PART, MAX_YEAR } from '../limits';
-import { compareByName } from '../nameOrder';
+import { compareByNameAndId } from '../nameOrder';
 import type { World } from '../schemas/worldSchemas';
 import { mapInSteps, memoizeSteps, runSteps, type Steps } from '../steps';
-import { compareText } from '../text';
 import {
   getMarkerDate,
   listEntryMarkers,
@@ -36,8 +35,7 @@ export function compareMarkers(first: TimelineMarker, second: TimelineMarker): n
     compareByYear(first, second) ||
     TIMELINE_TYPES.indexOf(first.entry.type) - TIMELINE_TYPES.indexOf(second.entry.type) ||
     compareByDate(first, second) ||
-    compareByName(first.entry, second.entry) ||
-    compareText(first.entry.id, second.entry.id)
+    compareByNameAndId(first.entry, second.entry)
   );
 }
 

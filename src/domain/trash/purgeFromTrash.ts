@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { clamp } from '../geometry';
 import { TRASH_RETENTION_DAYS } from '../limits';
 import { removeRecords } from '../mutations/recordMutations';
 import type { TrashSubject } from '../schemas/trashSchemas';
@@ -13,7 +14,7 @@ function getExpiryTime(subject: TrashSubject): number {
 /** Returns the days until `subject` expires, rounded up; 0 if it has expired at `now`. */
 export function getRemainingDayCount(subject: TrashSubject, now: number): number {
   const dayCount = Math.ceil((getExpiryTime(subject) - now) / millisecondsInDay);
-  return Math.min(Math.max(dayCount, 0), TRASH_RETENTION_DAYS);
+  return clamp(dayCount, 0, TRASH_RETENTION_DAYS);
 }
 
 /** Permanently removes the trashed entries and maps in `subjectIds`, with their connections. */

@@ -1,24 +1,10 @@
+import { getEntryPeriod } from '../entryYears';
 import type { Membership, Relationship } from '../schemas/connectionSchemas';
 import type { Entry } from '../schemas/entrySchemas';
-import { getConnectionPeriod, isYearInPeriod, type Period } from '../years';
+import { getConnectionPeriod, isYearInPeriod } from '../years';
 
 /** A year view hides a future entry, shows a present entry and dims a past entry. */
 export type YearState = 'future' | 'present' | 'past';
-
-/** Returns the years in which `entry` exists. An event with no `endYear` lasts for one year. */
-export function getEntryPeriod(entry: Entry): Period {
-  switch (entry.type) {
-    case 'character':
-    case 'organisation':
-      return entry;
-    case 'event':
-      return { startYear: entry.startYear, endYear: entry.endYear ?? entry.startYear };
-    case 'item':
-      return { startYear: entry.year, endYear: null };
-    case 'location':
-      return { startYear: null, endYear: null };
-  }
-}
 
 /** An entry is present in both of its boundary years, if it is undated, and if `year` is null. */
 export function getYearState(entry: Entry, year: number | null): YearState {

@@ -13,7 +13,7 @@ import {
 import { resolveChartPositions } from '../../domain/chart/chartPositions';
 import { formatPoint, toArrowheadPath, toCurvePath } from '../../domain/chart/edgeCurves';
 import { placeLabels, type PlacedLabel } from '../../domain/chart/labelPlacement';
-import type { Rect } from '../../domain/geometry';
+import { inflateRect, type Rect } from '../../domain/geometry';
 import { compareByName } from '../../domain/nameOrder';
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import { estimateTextWidth } from '../../domain/textWidth';
@@ -74,10 +74,9 @@ function renderNode(node: ChartNode, imageUri: string | undefined): Markup {
 }
 
 function renderSvgStart(bounds: Rect): Markup {
-  const width = bounds.width + 2 * CHART_PADDING;
-  const height = bounds.height + 2 * CHART_PADDING;
+  const { x, y, width, height } = inflateRect(bounds, CHART_PADDING);
   return markup`
-<svg class="chart-drawing" viewBox="${bounds.x - CHART_PADDING} ${bounds.y - CHART_PADDING} ${width} ${height}"
+<svg class="chart-drawing" viewBox="${x} ${y} ${width} ${height}"
   style="width: ${getFigureWidth({ width, height }, MAX_CHART_HEIGHT_RATIO)}; max-width: ${width * MAX_SCALE}px"
   font-size="${CHART_FONT_SIZE}">
 <clipPath id="portrait"><circle r="${NODE_RADIUS - 1}"/></clipPath>`;

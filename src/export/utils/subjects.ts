@@ -1,7 +1,6 @@
-import { compareByName } from '../../domain/nameOrder';
+import { compareByNameAndId } from '../../domain/nameOrder';
 import type { Entry } from '../../domain/schemas/entrySchemas';
 import type { WorldMap } from '../../domain/schemas/mapSchemas';
-import { compareText } from '../../domain/text';
 
 /** A record that has its own article in the book and its own file in the vault. */
 export type Subject = Entry | WorldMap;
@@ -12,7 +11,5 @@ export function isEntry(subject: Subject): subject is Entry {
 
 /** The id orders equal names, so that each export numbers them in the same way. */
 export function sortByName<Item extends Subject>(subjects: readonly Item[]): Item[] {
-  return [...subjects].sort(
-    (first, second) => compareByName(first, second) || compareText(first.id, second.id),
-  );
+  return [...subjects].sort(compareByNameAndId);
 }

@@ -4,8 +4,7 @@ import {
   MAX_CUSTOM_FIELD_VALUE_LENGTH,
 } from '../../domain/limits';
 import type { Entry, EntryType } from '../../domain/schemas/entrySchemas';
-import { formatCount } from '../../domain/text';
-import { exceedsLength } from '../reading/cellValues';
+import { exceedsLength, formatCount } from '../../domain/text';
 import { quoteText } from './rowReport';
 
 /** The mutable state of one row while its cells are read. */

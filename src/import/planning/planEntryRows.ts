@@ -1,10 +1,9 @@
 import { MAX_NOTES_LENGTH } from '../../domain/limits';
 import { limitToPhase, type YieldPoint } from '../../domain/longTask';
 import type { Entry, EntryType } from '../../domain/schemas/entrySchemas';
-import { formatCount } from '../../domain/text';
+import { exceedsLength, formatCount } from '../../domain/text';
 import { listFilledCells } from '../mapping/detectHeaderRow';
 import { listDataRows } from '../mapping/mapping';
-import { exceedsLength } from '../reading/cellValues';
 import { connectEntries } from './connectEntries';
 import type { EntryDraft } from './entryDraft';
 import { createRowResults, type PlanningContext, type RowResults } from './importPlan';

@@ -3,8 +3,9 @@ import { MAX_NAME_LENGTH, MAX_RELATIONSHIP_LABEL_LENGTH } from '../../domain/lim
 import type { YieldPoint } from '../../domain/longTask';
 import { DEFAULT_RELATIONSHIP_COLOR } from '../../domain/relationshipColors';
 import type { Relationship } from '../../domain/schemas/connectionSchemas';
+import { exceedsLength } from '../../domain/text';
 import { getCell, listDataRows } from '../mapping/mapping';
-import { collapseWhitespace, exceedsLength, isPlaceholderName } from '../reading/cellValues';
+import { collapseWhitespace, isPlaceholderName } from '../reading/cellValues';
 import type { SpreadsheetRow } from '../reading/parseSpreadsheet';
 import { describeExcessLength } from './entryDraft';
 import { toNameKey, type EntryRegistry } from './entryRegistry';

@@ -2,9 +2,10 @@ import { createEntry } from '../../domain/entryTypes';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { memoizeByReference } from '../../domain/memoize';
 import type { EntryType } from '../../domain/schemas/entrySchemas';
+import { truncateText } from '../../domain/text';
 import type { ColumnTarget } from '../mapping/columnTargets';
 import { getCell, type Column, type Mapping } from '../mapping/mapping';
-import { collapseWhitespace, truncateText } from '../reading/cellValues';
+import { collapseWhitespace } from '../reading/cellValues';
 import type { SpreadsheetRow } from '../reading/parseSpreadsheet';
 import { readAliveCell, readDatePartCell, readEndYearCell, readStartYearCell } from './dateCells';
 import {

@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { EntryType } from '../../domain/schemas/entrySchemas';
+import { exceedsLength } from '../../domain/text';
 import {
   collapseWhitespace,
   createSplitter,
-  exceedsLength,
   isEmptyValue,
   isPlaceholderName,
 } from '../reading/cellValues';

@@ -1,5 +1,5 @@
-import { joinDetails } from '../../domain/text';
-import { collapseWhitespace, truncateText } from '../reading/cellValues';
+import { joinDetails, truncateText } from '../../domain/text';
+import { collapseWhitespace } from '../reading/cellValues';
 
 const MAX_QUOTED_LENGTH = 60;
 const MAX_SUMMARY_LINE_LENGTH = 80;

@@ -1,7 +1,7 @@
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import * as limits from '../../domain/limits';
-import { toMatchKey } from '../../domain/text';
-import { collapseWhitespace, exceedsLength, splitList } from '../reading/cellValues';
+import { exceedsLength, toMatchKey } from '../../domain/text';
+import { collapseWhitespace, splitList } from '../reading/cellValues';
 import { describeExcessLength, moveToNotes, type Cell, type EntryDraft } from './entryDraft';
 
 const LIST_LIMITS = {

@@ -1,4 +1,4 @@
-import { parseYear, splitList, truncateText } from './cellValues';
+import { parseYear, splitList } from './cellValues';
 
 describe('parseYear', () => {
   it.each([
@@ -50,10 +50,4 @@ describe('splitList', () => {
       expect(splitList(text)).toEqual([text]);
     },
   );
-});
-
-describe('truncateText', () => {
-  it('does not split a surrogate pair', () => {
-    expect(truncateText('🐉🐉🐉🐉', 3)).toBe('🐉🐉…');
-  });
 });

@@ -1,5 +1,5 @@
 import { MAX_DATE_PART, MAX_YEAR, MIN_YEAR } from '../../domain/limits';
-import { countCodePoints, toMatchKey } from '../../domain/text';
+import { toMatchKey } from '../../domain/text';
 import { parseInteger } from '../../domain/years';
 
 /** Excludes the ideographic space, which is part of the spelling of a Japanese name. */
@@ -16,19 +16,6 @@ const ZERO_FRACTION_PATTERN = /\.00?$/;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(WHITESPACE_PATTERN, ' ').trim();
-}
-
-export function exceedsLength(text: string, maxLength: number): boolean {
-  return text.length > maxLength && countCodePoints(text) > maxLength;
-}
-
-/** Returns at most `maxLength` code points of `text`, the last being an ellipsis if it is cut. */
-export function truncateText(text: string, maxLength: number): string {
-  if (!exceedsLength(text, maxLength)) {
-    return text;
-  }
-  const codePoints = [...text.slice(0, 2 * maxLength)];
-  return `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }
 
 /** Returns whether `text` is empty or a word for "no value", such as "None" or "n/a". */

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Services } from '../../services/services';
@@ -5,7 +6,7 @@ import type { Services } from '../../services/services';
 /** Each child is named `<creation time>-<id>` and holds one file. */
 const TRANSFERS_DIRECTORY = 'transfers';
 /** An app that receives a shared file can read it long after the share sheet has closed. */
-const RETENTION_MS = 24 * 60 * 60 * 1000;
+const RETENTION_MS = millisecondsInDay;
 /** In code points. With a suffix, the name stays within 255 bytes of UTF-8. */
 const MAX_BASE_NAME_LENGTH = 50;
 const FALLBACK_BASE_NAME = 'World';
