@@ -5,6 +5,7 @@ import {
   type CollectionName,
   type RecordByCollection,
   type World,
+  type WorldCollections,
 } from './schemas/worldSchemas';
 import { mapInSteps, runSteps, visitChunks, type Steps } from './steps';
 
@@ -55,9 +56,7 @@ function* replaceIds(source: World, createId: () => string): Steps<World> {
     };
   }
 
-  return {
-    ...source,
-    id: worldId,
+  const collections: WorldCollections = {
     characters: yield* mapInSteps(source.characters, copyEntry),
     organisations: yield* mapInSteps(source.organisations, copyEntry),
     items: yield* mapInSteps(source.items, copyEntry),
@@ -99,6 +98,7 @@ function* replaceIds(source: World, createId: () => string): Steps<World> {
       .map((finding) => ({ ...copyRecord(finding), recordIds: finding.recordIds.map(mapId) })),
     trashRecords: [],
   };
+  return { ...source, ...collections, id: worldId };
 }
 
 /**

@@ -1,3 +1,4 @@
+import type { EntryType } from './schemas/entrySchemas';
 import type { TrashRecord } from './schemas/trashSchemas';
 import {
   COLLECTION_NAMES,
@@ -5,6 +6,9 @@ import {
   type RecordByCollection,
   type World,
 } from './schemas/worldSchemas';
+
+/** The fields of a world that can hold an image path. */
+type ImageOwnerName = 'coverImagePath' | `${EntryType}s` | 'maps' | 'trashRecords';
 
 /** Returns the image path of an entry or map, whether live or in the trash. */
 export function getRecordImagePath(record: RecordByCollection[CollectionName]): string | null {
@@ -43,8 +47,7 @@ export function mapImagePaths(world: World, mapPath: (imagePath: string) => stri
     }
   }
 
-  return {
-    ...world,
+  const mappedFields: Pick<World, ImageOwnerName> = {
     coverImagePath: world.coverImagePath === null ? null : mapPath(world.coverImagePath),
     characters: world.characters.map(mapRecord),
     organisations: world.organisations.map(mapRecord),
@@ -54,6 +57,7 @@ export function mapImagePaths(world: World, mapPath: (imagePath: string) => stri
     maps: world.maps.map(mapRecord),
     trashRecords: world.trashRecords.map(mapTrashRecord),
   };
+  return { ...world, ...mappedFields };
 }
 
 export function getImageDirectory(worldId: string): string {
