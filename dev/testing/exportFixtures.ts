@@ -93,6 +93,6 @@ export async function exportVault(
   world: World,
   services = createServicesWithImageFiles(world),
 ): Promise<Record<string, string>> {
-  const { file } = await exportMarkdown(services, world);
+  const { file } = await exportMarkdown(services, { world, includesImages: true });
   return unzipTexts(services.cacheFiles.readBytes(file.path));
 }

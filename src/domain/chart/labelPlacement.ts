@@ -54,11 +54,11 @@ export function placeLabels(
   }
 
   // Short edges have the fewest free points, so they are placed first.
-  const labelledEdges = edges
+  const labeledEdges = edges
     .filter(({ relationship }) => relationship.label !== '')
     .sort(compareByLength);
   const labels: PlacedLabel[] = [];
-  for (const edge of labelledEdges) {
+  for (const edge of labeledEdges) {
     const size = getLabelSize(edge.relationship, textScale);
     const point = findLabelPoint(edge, size, occupiedRects);
     if (point) {

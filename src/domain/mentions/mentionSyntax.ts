@@ -14,14 +14,10 @@ interface MentionSpan {
 }
 
 export function findMentionSpans(notes: string): MentionSpan[] {
-  return Array.from(
-    notes.matchAll(MENTION_PATTERN),
-    ({ 0: mentionText, 1: label = '', index }) => ({
-      start: index,
-      end: index + mentionText.length,
-      label: label.trim(),
-    }),
-  );
+  return Array.from(notes.matchAll(MENTION_PATTERN), (match) => {
+    const [mentionText, label = ''] = match;
+    return { start: match.index, end: match.index + mentionText.length, label: label.trim() };
+  });
 }
 
 export function formatMention(label: string): string {

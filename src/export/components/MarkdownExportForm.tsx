@@ -26,7 +26,7 @@ export function MarkdownExportForm(): ReactElement {
   const [includesImages, setIncludesImages] = useState(true);
   const fileExport = useFileExport({
     progressTitle: 'Writing your files',
-    createFile: (control) => exportMarkdown(services, world, control, { includesImages }),
+    createFile: (control) => exportMarkdown(services, { world, includesImages }, control),
     onFailure: handleFailure,
   });
   return (

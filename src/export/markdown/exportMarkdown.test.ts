@@ -5,6 +5,8 @@ import { TaskCancelledError } from '../../domain/longTask';
 import { moveToTrash } from '../../domain/trash/moveToTrash';
 import { exportMarkdown } from './exportMarkdown';
 
+const REQUEST = { world: CONNECTED_WORLD, includesImages: true };
+
 describe('exportMarkdown', () => {
   it('writes a directory for each type, with a file for each entry', async () => {
     const vault = await exportVault(CONNECTED_WORLD);
@@ -41,7 +43,7 @@ describe('exportMarkdown', () => {
   });
 
   it('counts the images whose file is missing', async () => {
-    const { missingImageCount } = await exportMarkdown(createFakeServices(), CONNECTED_WORLD);
+    const { missingImageCount } = await exportMarkdown(createFakeServices(), REQUEST);
 
     expect(missingImageCount).toBe(3);
   });
@@ -53,7 +55,7 @@ describe('exportMarkdown', () => {
       reportProgress: () => {},
     };
 
-    const result = exportMarkdown(services, CONNECTED_WORLD, control);
+    const result = exportMarkdown(services, REQUEST, control);
 
     await expect(result).rejects.toThrow(TaskCancelledError);
     expect(services.cacheFiles.listPaths()).toEqual([]);

@@ -14,12 +14,16 @@ import { writeVaultPages } from './writeVaultPages';
 /** The home page and the timeline. */
 const WORLD_PAGE_COUNT = 2;
 
+interface MarkdownRequest {
+  world: World;
+  includesImages: boolean;
+}
+
 /** Writes `world`, without its trash, to the cache as a zipped vault. A failure leaves no file. */
 export async function exportMarkdown(
   services: Services,
-  world: World,
+  { world, includesImages }: MarkdownRequest,
   control?: TaskControl,
-  { includesImages } = { includesImages: true },
 ): Promise<ExportedFile> {
   const imagePaths = includesImages ? listLiveImagePaths(world) : [];
   const fileCount =

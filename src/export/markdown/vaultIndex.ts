@@ -51,17 +51,20 @@ export function listPageDirectories(world: World): PageDirectory[] {
 
 /** Returns a function that gives each name a safe base name, numbered if it is already in use. */
 function createNameAllocator(): (name: string) => string {
+  const usedKeys = new Set<string>();
+  // The search resumes at the last number of a name, so equal names take linear time.
   const lastNumbersByKey = new Map<string, number>();
   return (name) => {
     const safeName = toSafeBaseName(name.normalize('NFC'), 'Untitled');
     const key = foldText(safeName);
     let number = lastNumbersByKey.get(key) ?? 1;
     let suffix = '';
-    while (lastNumbersByKey.has(key + suffix)) {
+    while (usedKeys.has(key + suffix)) {
       number += 1;
       suffix = ` (${number})`;
     }
-    lastNumbersByKey.set(key + suffix, 1).set(key, number);
+    usedKeys.add(key + suffix);
+    lastNumbersByKey.set(key, number);
     return safeName + suffix;
   };
 }

@@ -15,7 +15,7 @@ const COUNTED_RECORD_TYPES = [
 ] as const;
 
 /** Returns for example "a, b and c". Hermes has no `Intl.ListFormat`. */
-function formatList(parts: readonly string[]): string {
+function formatConjunction(parts: readonly string[]): string {
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
 
@@ -29,7 +29,7 @@ export function describeExtraRecords({ records, mapping }: ImportPlan): string |
   const parts = COUNTED_RECORD_TYPES.filter(
     (type) => type !== mapping.rowType && records[`${type}s`].length > 0,
   ).map((type) => formatCount(records[`${type}s`].length, type));
-  return parts.length === 0 ? null : `Also new: ${formatList(parts)}.`;
+  return parts.length === 0 ? null : `Also new: ${formatConjunction(parts)}.`;
 }
 
 /** Returns a sentence about the parts of the file that the import leaves out, or null. */
@@ -52,7 +52,7 @@ export function describeOmissions({
     .filter(({ target }) => target === 'ignored')
     .map(({ label }) => quoteText(label));
   if (labels.length > 0) {
-    parts.push(`the ${labels.length === 1 ? 'column' : 'columns'} ${formatList(labels)}`);
+    parts.push(`the ${labels.length === 1 ? 'column' : 'columns'} ${formatConjunction(labels)}`);
   }
   return parts.length === 0 ? null : `Not imported: ${parts.join('; ')}.`;
 }

@@ -1,13 +1,13 @@
 import { MAX_FILE_MEGABYTES } from '../utils/importLimits';
 import { createLimitError, SpreadsheetError } from '../utils/spreadsheetErrors';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEBIBYTE = 1024 * 1024;
 /** Excel, Numbers and OpenDocument workbooks are ZIP archives. */
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const SAVE_AS_ADVICE = 'In your spreadsheet app, save it as “CSV UTF-8”, then choose that file.';
 
 export function assertFileSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+  if (byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEBIBYTE) {
     throw createLimitError(`${MAX_FILE_MEGABYTES} MB`);
   }
 }

@@ -8,7 +8,7 @@ import { packRecords, type RecordPack } from './packRecords';
 import { planSave } from './planSave';
 import type { Segment, StoredWorld } from './storedWorld';
 
-function serialiseRoot(world: World, segments: readonly Segment[], rootPack: RecordPack): string {
+function serializeRoot(world: World, segments: readonly Segment[], rootPack: RecordPack): string {
   const { schemaVersion, world: details } = toWorldDocument(world);
   const headerMembers = JSON.stringify({
     schemaVersion,
@@ -53,7 +53,7 @@ export async function writeWorld(
   }
 
   const segments = [...keptSegments, ...newSegments];
-  const rootText = serialiseRoot(world, segments, rootPack);
+  const rootText = serializeRoot(world, segments, rootPack);
   try {
     await keyValueStore.setItem(getRootKey(world.id), rootText);
   } catch (error) {
