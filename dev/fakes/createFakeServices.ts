@@ -30,8 +30,6 @@ export interface FakeServices extends Services {
   savedFiles: ExportedFile[];
   printedHtml: string[];
   hapticEvents: HapticEvent[];
-  /** The arguments of `moveAccessibilityFocus`. */
-  focusedElements: unknown[];
   loggedErrors: unknown[];
   getSystemSettingsOpenCount: () => number;
   setTime: (time: number) => void;
@@ -118,10 +116,7 @@ export function createFakeServices(): FakeServices {
     playHaptic(event) {
       services.hapticEvents.push(event);
     },
-    focusedElements: [],
-    moveAccessibilityFocus(element) {
-      services.focusedElements.push(element);
-    },
+    moveAccessibilityFocus: () => {},
     loggedErrors: [],
     logError(error) {
       services.loggedErrors.push(error);

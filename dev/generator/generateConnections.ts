@@ -18,6 +18,16 @@ const LABELS = ['rivals', 'mother of', 'loves', 'mentor of', 'owes', 'spies on',
 const ROLES = ['', 'Warden', 'Captain', 'Apprentice', 'Founder'];
 const COLORS = Object.values(RELATIONSHIP_COLORS);
 
+export function generateRelationshipFields(
+  random: Random,
+): Pick<Relationship, 'label' | 'color' | 'directed'> {
+  return {
+    label: random.pickValue(LABELS),
+    color: random.pickValue(COLORS),
+    directed: random.getBoolean(0.5),
+  };
+}
+
 /**
  * Returns `connectionCount` records, mostly between contemporaries. The first character,
  * organisation and event are hubs, each connected to half of the characters and at most 300.
@@ -35,9 +45,7 @@ export function generateConnections(
     const relationship = buildRelationship(source, target, {
       id: random.createId(),
       worldId: source.worldId,
-      label: random.pickValue(LABELS),
-      color: random.pickValue(COLORS),
-      directed: random.getBoolean(0.5),
+      ...generateRelationshipFields(random),
     });
     if (source !== target) {
       relationships.set(getPairKey(relationship), relationship);

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createEntry } from '../../src/domain/entryTypes';
 import { formatMention } from '../../src/domain/mentions/mentionSyntax';
 import type { Entry, EntryByType, EntryType } from '../../src/domain/schemas/entrySchemas';
@@ -9,7 +11,7 @@ import { createTextGenerators } from './textGenerator';
 
 export const FIRST_YEAR = -500;
 export const LAST_YEAR = 1_500;
-const MAX_EDIT_AGE_MS = 365 * 24 * 60 * 60 * 1000;
+const MAX_EDIT_AGE_MS = 365 * millisecondsInDay;
 const TAGS = ['main cast', 'book one', 'book two', 'secret', 'draft', 'north', 'south', 'royal'];
 const FIELD_LABELS = ['Origin', 'Motto', 'Appearance', 'Rumour'];
 

@@ -1,13 +1,12 @@
 import { intersectsRect, type Rect } from '../../src/domain/geometry';
 import { getPairKey } from '../../src/domain/integrity/collectionRules';
-import { RELATIONSHIP_COLORS } from '../../src/domain/relationshipColors';
 import type { Relationship } from '../../src/domain/schemas/connectionSchemas';
 import type { World } from '../../src/domain/schemas/worldSchemas';
+import { generateRelationshipFields } from '../generator/generateConnections';
+import { createRandom } from '../generator/random';
 import { buildCharacter, buildChartPosition, buildRelationship, buildWorld } from './builders';
 
 const FIRST_NAMES = ['Maren', 'Corin', 'Ilya', 'Orla', 'Tam', 'Dessa', 'Pip', 'Sabe', 'Aldric'];
-const LABELS = ['rivals', 'mother of', 'loves', 'mentor of', 'owes', 'spies on', 'friends'];
-const COLORS = Object.values(RELATIONSHIP_COLORS);
 
 export const ADA = buildCharacter({ id: 'ada', name: 'Ada Reed' });
 export const BRAM = buildCharacter({ id: 'bram', name: 'Bram Holt' });
@@ -32,22 +31,17 @@ export function buildRandomChartWorld(
   relationshipCount: number,
   seed = 1,
 ): World {
-  let state = seed;
-  function pickValue<Value>(values: readonly Value[]): Value {
-    state = (state * 48_271) % 2_147_483_647;
-    return values[state % values.length]!;
-  }
-
+  const random = createRandom(`chart/${seed}`);
   const characters = Array.from({ length: characterCount }, (_, index) =>
-    buildCharacter({ name: `${pickValue(FIRST_NAMES)} ${index + 1}` }),
+    buildCharacter({ name: `${random.pickValue(FIRST_NAMES)} ${index + 1}` }),
   );
   const relationshipsByPair = new Map<string, Relationship>();
   while (relationshipsByPair.size < relationshipCount) {
-    const relationship = buildRelationship(pickValue(characters), pickValue(characters), {
-      label: pickValue(LABELS),
-      color: pickValue(COLORS),
-      directed: pickValue([true, false]),
-    });
+    const relationship = buildRelationship(
+      random.pickValue(characters),
+      random.pickValue(characters),
+      generateRelationshipFields(random),
+    );
     if (relationship.sourceCharacterId !== relationship.targetCharacterId) {
       relationshipsByPair.set(getPairKey(relationship), relationship);
     }

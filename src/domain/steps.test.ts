@@ -1,3 +1,4 @@
+import { cancelWhen } from '../../dev/testing/cancelWhen';
 import { createYieldPoint, TaskCancelledError } from './longTask';
 import { mapInSteps, memoizeSteps, runSteps, runStepsInSlices, type Steps } from './steps';
 
@@ -19,7 +20,7 @@ describe('runStepsInSlices', () => {
   it('skips the remaining steps after a cancellation', async () => {
     const visitedValues: number[] = [];
     const steps = mapInSteps(VALUES, (value) => visitedValues.push(value));
-    const yieldPoint = createYieldPoint({ isCancelled: () => true, reportProgress() {} });
+    const yieldPoint = createYieldPoint(cancelWhen(() => true));
 
     await expect(runStepsInSlices(steps, yieldPoint)).rejects.toThrow(TaskCancelledError);
 

@@ -12,6 +12,7 @@ import {
   readDataText,
 } from '../../../dev/testing/backupFixtures';
 import { buildCharacter, buildWorld, TEST_TIME } from '../../../dev/testing/builders';
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { createPngImage } from '../../../dev/testing/createPngImage';
 import { TaskCancelledError } from '../../domain/longTask';
 import { moveToTrash } from '../../domain/trash/moveToTrash';
@@ -98,10 +99,7 @@ describe('exportBackup', () => {
 
   it('removes the partial file after a cancellation', async () => {
     const services = createServicesWithImages();
-    const control = {
-      isCancelled: () => services.cacheFiles.listPaths().length > 0,
-      reportProgress: () => {},
-    };
+    const control = cancelWhen(() => services.cacheFiles.listPaths().length > 0);
 
     await expect(exportBackup(services, BACKUP_WORLD, control)).rejects.toThrow(TaskCancelledError);
 

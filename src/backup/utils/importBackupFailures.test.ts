@@ -14,6 +14,7 @@ import {
   PORTRAIT_MEMBER_NAME,
   readDataText,
 } from '../../../dev/testing/backupFixtures';
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { createPngImage } from '../../../dev/testing/createPngImage';
 import { listImagePaths } from '../../domain/imagePaths';
 import { TaskCancelledError } from '../../domain/longTask';
@@ -176,10 +177,9 @@ describe('importBackup on a failing device', () => {
 
   it('rolls back when cancelled during the images', async () => {
     const services = createFakeServices();
-    const control = {
-      isCancelled: () => services.documentFiles.listPaths().some((path) => path.endsWith('.png')),
-      reportProgress: () => {},
-    };
+    const control = cancelWhen(() =>
+      services.documentFiles.listPaths().some((path) => path.endsWith('.png')),
+    );
 
     await expect(importArchive(await exportArchive(), services, control)).rejects.toThrow(
       TaskCancelledError,

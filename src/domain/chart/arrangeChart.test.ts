@@ -1,4 +1,5 @@
 import { buildCharacter, buildRelationship } from '../../../dev/testing/builders';
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { buildRandomChartWorld, countOverlaps } from '../../../dev/testing/chartWorlds';
 import { TaskCancelledError } from '../longTask';
 import { arrangeChart } from './arrangeChart';
@@ -58,7 +59,7 @@ describe('arrangeChart', () => {
   });
 
   it('rejects after a cancellation', async () => {
-    const control = { isCancelled: () => true, reportProgress: jest.fn() };
+    const control = cancelWhen(() => true);
 
     await expect(arrangeChart(buildTree(10, 2), control)).rejects.toThrow(TaskCancelledError);
   });

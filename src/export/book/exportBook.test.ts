@@ -1,5 +1,6 @@
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildCharacter, buildWorld } from '../../../dev/testing/builders';
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { CONNECTED_RECORDS, CONNECTED_WORLD } from '../../../dev/testing/connectedWorld';
 import {
   buildOversizedWorld,
@@ -81,10 +82,7 @@ describe('exportBook', () => {
   });
 
   it('discards the PDF when it is cancelled during printing', async () => {
-    const control = {
-      isCancelled: () => services.printedHtml.length > 0,
-      reportProgress: () => {},
-    };
+    const control = cancelWhen(() => services.printedHtml.length > 0);
 
     const result = exportBook(services, REQUEST, control);
 

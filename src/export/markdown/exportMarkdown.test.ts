@@ -1,4 +1,5 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { CONNECTED_RECORDS, CONNECTED_WORLD } from '../../../dev/testing/connectedWorld';
 import { createServicesWithImageFiles, exportVault } from '../../../dev/testing/exportFixtures';
 import { TaskCancelledError } from '../../domain/longTask';
@@ -50,10 +51,7 @@ describe('exportMarkdown', () => {
 
   it('removes the partial archive when it is cancelled', async () => {
     const services = createServicesWithImageFiles(CONNECTED_WORLD);
-    const control = {
-      isCancelled: () => services.cacheFiles.listPaths().length > 0,
-      reportProgress: () => {},
-    };
+    const control = cancelWhen(() => services.cacheFiles.listPaths().length > 0);
 
     const result = exportMarkdown(services, REQUEST, control);
 

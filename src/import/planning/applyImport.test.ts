@@ -53,7 +53,7 @@ describe('applyImport', () => {
 
         expect(parseWorldDocument(toWorldDocument(importedWorld))).toEqual(importedWorld);
       }),
-      { numRuns: 40 },
+      { seed: 20270115, numRuns: 40 },
     );
   });
 

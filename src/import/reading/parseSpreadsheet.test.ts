@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { parseCsv } from '../../../dev/testing/spreadsheets';
 import { createYieldPoint, TaskCancelledError } from '../../domain/longTask';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../utils/importLimits';
@@ -61,7 +62,7 @@ describe('parseSpreadsheet', () => {
 
         expect(cells).toEqual(expectedCells);
       }),
-      { numRuns: 25 },
+      { seed: 20270115, numRuns: 25 },
     );
   });
 
@@ -108,7 +109,7 @@ describe('parseSpreadsheet', () => {
   });
 
   it('stops when the task is cancelled', async () => {
-    const yieldPoint = createYieldPoint({ isCancelled: () => true, reportProgress: jest.fn() });
+    const yieldPoint = createYieldPoint(cancelWhen(() => true));
 
     const result = parseSpreadsheet(Buffer.from('Name\nAda'), yieldPoint);
 

@@ -1,5 +1,6 @@
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildWorld, TEST_TIME, TEST_WORLD_ID } from '../../../dev/testing/builders';
+import { cancelWhen } from '../../../dev/testing/cancelWhen';
 import { CONNECTED_WORLD } from '../../../dev/testing/connectedWorld';
 import {
   buildSegmentedWorld,
@@ -151,7 +152,7 @@ describe('copySnapshot', () => {
   it('leaves no file behind when it is cancelled', async () => {
     const { services, repository } = await setUpRepository(CONNECTED_WORLD, IMAGE_PATHS);
     const expectedPaths = services.documentFiles.listPaths();
-    const control = { isCancelled: () => true, reportProgress: () => {} };
+    const control = cancelWhen(() => true);
 
     const result = repository.copySnapshot(TEST_WORLD_ID, FIRST_SNAPSHOT_ID, {
       name: 'Copy',
