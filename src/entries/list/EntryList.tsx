@@ -14,7 +14,7 @@ import { NoMatches } from '../../shared/entries/NoMatches';
 import { useEntrySearch } from '../../shared/entries/useEntrySearch';
 import { SearchField } from '../../shared/forms/SearchField';
 import { PageBlock } from '../../shared/layout/PageBlock';
-import { VirtualList } from '../../shared/layout/VirtualList';
+import { VirtualGrid } from '../../shared/layout/VirtualGrid';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { ListControls } from './ListControls';
 import {
@@ -66,7 +66,7 @@ export function EntryList({ type, entries }: EntryListProps): ReactElement {
       {isIndexing ? (
         <LoadingState label="Searching…" />
       ) : (
-        <VirtualList
+        <VirtualGrid
           hasFloatingButton
           data={applyListOptions(matches, options)}
           scrollResetKey={JSON.stringify([searchedQuery, options])}

@@ -29,7 +29,7 @@ export function EntryCard({ entry, caption, query, onPress }: EntryCardProps): R
   return (
     <Touchable
       onPress={onPress}
-      style={tw`surface flex-row items-center gap-3 rounded-card px-3 py-2.5`}
+      style={tw`surface grow flex-row items-center gap-3 rounded-card px-3 py-2.5`}
     >
       <EntryThumbnail entry={entry} size={54} />
       <View style={tw`flex-1 gap-0.5`}>

@@ -9,7 +9,7 @@ import { VirtualListCell } from './VirtualListCell';
 /** FlashList otherwise keeps the old first row in view after a sort, a filter or an insertion. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-interface VirtualListProps<Row> extends Omit<FlashListProps<Row>, 'contentContainerStyle'> {
+export interface VirtualListProps<Row> extends Omit<FlashListProps<Row>, 'contentContainerStyle'> {
   ref?: Ref<FlashListRef<Row>>;
   hasFloatingButton?: boolean;
   /** The list scrolls to its start when this changes, for example with the search query. */
