@@ -8,7 +8,7 @@ import { CardList } from '../../../shared/components/CardList';
 import { IconBadge } from '../../../shared/components/IconBadge';
 import { ListRow } from '../../../shared/components/ListRow';
 import { MapThumbnail } from '../../../shared/images/MapThumbnail';
-import { VirtualList } from '../../../shared/layout/VirtualList';
+import { ListSheet } from '../../../shared/overlay/ListSheet';
 import { Sheet } from '../../../shared/overlay/Sheet';
 import { useCurrentOverlay } from '../../../shared/overlay/useOverlay';
 import { useWorld } from '../../../shared/state/useWorld';
@@ -33,23 +33,23 @@ export function MapPickerSheet({ onSelect }: { onSelect: (mapId: string) => void
     );
   }
   return (
-    <Sheet title="Choose a map" isFullHeight actions={<Button label="Cancel" onPress={close} />}>
-      <VirtualList
-        data={maps}
-        keyExtractor={(map) => map.id}
-        renderItem={({ item: map }) => (
-          <CardList>
-            <ListRow
-              title={map.name}
-              leading={<MapThumbnail map={map} />}
-              onPress={() => {
-                close();
-                onSelect(map.id);
-              }}
-            />
-          </CardList>
-        )}
-      />
-    </Sheet>
+    <ListSheet
+      title="Choose a map"
+      rows={maps}
+      getRowKey={(map) => map.id}
+      actions={<Button label="Cancel" onPress={close} />}
+      renderRow={(map) => (
+        <CardList>
+          <ListRow
+            title={map.name}
+            leading={<MapThumbnail map={map} />}
+            onPress={() => {
+              close();
+              onSelect(map.id);
+            }}
+          />
+        </CardList>
+      )}
+    />
   );
 }
