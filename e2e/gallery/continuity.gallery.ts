@@ -16,6 +16,9 @@ test('continuity check', async ({ app, page, captureScreen }) => {
   await expect(page.getByRole('radio', { name: 'To review · 1' })).toBeVisible();
   await page.getByRole('button', { name: 'It’s intended' }).click();
   await expect(page.getByText('All clear')).toBeVisible();
+  await captureScreen('continuity-undo');
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toHaveCount(0);
   await captureScreen('continuity-all-clear');
 
   await page.getByRole('radio', { name: /Intended/ }).click();
