@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { classes: 'bg-primary', colorName: 'onPrimary' },
   outlined: { classes: 'surface', colorName: 'text' },
-  danger: { classes: 'surface border-danger bg-danger/5', colorName: 'danger' },
+  danger: { classes: 'surface border-danger', colorName: 'danger' },
   dashed: { classes: 'surface rounded-card border-dashed bg-transparent', colorName: 'primary' },
 } as const;
 
@@ -45,9 +45,9 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={onPress}
       style={tw.style(
-        'min-h-12.5 max-w-full justify-center rounded-full px-4.5 py-2',
+        'min-h-12.5 max-w-full justify-center rounded-full py-2',
         classes,
-        isInRow && 'grow',
+        isInRow ? 'min-w-[30%] grow px-3' : 'px-4.5',
         isDisabled && 'opacity-40',
       )}
     >

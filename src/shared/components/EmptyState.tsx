@@ -21,7 +21,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`w-full max-w-100 grow justify-center gap-2.5 self-center px-4 pb-12 pt-4`}>
+    <View style={tw`w-full max-w-90 grow justify-center gap-2.5 self-center pb-12 pt-4`}>
       <View style={tw`items-center pb-2`}>{illustration}</View>
       <Text role="heading" style={tw`type-title text-center text-[24px] leading-[30px]`}>
         {title}

@@ -21,7 +21,7 @@ export function SectionHeading({ icon: Icon, title, action }: SectionHeadingProp
           {title}
         </Text>
       </View>
-      {action && <TextButton {...action} />}
+      {action && <TextButton isTrailing {...action} />}
     </View>
   );
 }

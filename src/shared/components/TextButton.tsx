@@ -11,6 +11,8 @@ export interface TextButtonProps {
   accessibleName?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
+  /** Aligns a label that is narrower than the touch target with the target's right edge. */
+  isTrailing?: boolean;
   onPress: () => void;
 }
 
@@ -19,6 +21,7 @@ export function TextButton({
   accessibleName,
   icon: Icon,
   isDestructive = false,
+  isTrailing = false,
   onPress,
 }: TextButtonProps): ReactElement {
   const { tw, colors } = useTheme();
@@ -27,7 +30,10 @@ export function TextButton({
     <Touchable
       aria-label={accessibleName ?? label}
       onPress={onPress}
-      style={tw`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1`}
+      style={tw.style(
+        'min-h-11 min-w-11 max-w-full flex-row items-center gap-1',
+        isTrailing ? 'justify-end' : 'justify-center',
+      )}
     >
       {Icon && <Icon size={16} strokeWidth={2.4} color={color} />}
       <Text style={[tw`type-label shrink text-[15px]`, { color }]}>{label}</Text>

@@ -42,7 +42,7 @@ export function Sheet({
   onDismiss,
   children,
 }: SheetProps): ReactElement {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { close } = useCurrentOverlay();
   const dismiss = onDismiss ?? close;
@@ -73,8 +73,10 @@ export function Sheet({
         onAccessibilityEscape={dismiss}
         style={[
           tw`floating w-full max-w-170 shrink rounded-t-sheet bg-page`,
-          isFullHeight && tw`flex-1`,
-          { paddingBottom: insets.bottom + 8 },
+          // A shadow does not separate a dark sheet from its backdrop.
+          colors.isDark && { boxShadow: `0 0 0 1.5px ${colors.border}` },
+          isFullHeight && tw`max-h-220 flex-1`,
+          { paddingBottom: Math.max(insets.bottom + 8, 14) },
           dragStyle,
         ]}
       >

@@ -45,6 +45,7 @@ export function TextInputDialog({
       setError(validation.error.issues[0]?.message);
       return;
     }
+    setError(undefined);
     const result = await onSubmit(validation.data);
     if (result.isSaved) {
       close();
