@@ -15,10 +15,10 @@ import {
 } from './schemas/worldSchemas';
 import { runSteps, visitChunks, type Steps } from './steps';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** The serialised form of a world, shared by storage, snapshots and backups. */
-export type WorldDocument = {
+type WorldDocument = {
   schemaVersion: typeof SCHEMA_VERSION;
   world: WorldDetails;
 } & WorldCollections;

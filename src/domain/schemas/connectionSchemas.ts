@@ -9,8 +9,8 @@ const PERIOD_ORDER_ISSUE = { message: fields.PERIOD_ORDER_MESSAGE, path: ['toYea
 const linkSourceTypeSchema = z.enum(['item', 'event']);
 const linkTargetTypeSchema = z.enum(['character', 'organisation', 'item']);
 
-export type LinkSourceType = z.infer<typeof linkSourceTypeSchema>;
-export type LinkTargetType = z.infer<typeof linkTargetTypeSchema>;
+type LinkSourceType = z.infer<typeof linkSourceTypeSchema>;
+type LinkTargetType = z.infer<typeof linkTargetTypeSchema>;
 
 export const LINK_TARGET_TYPES: Record<LinkSourceType, readonly LinkTargetType[]> = {
   item: ['character', 'organisation'],

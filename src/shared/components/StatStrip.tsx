@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useTheme } from '../theme/useTheme';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
 }

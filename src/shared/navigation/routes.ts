@@ -46,7 +46,3 @@ export type StackParams = {
 export interface StackScreenProps<Name extends keyof StackParams> {
   route: RouteProp<StackParams, Name>;
 }
-
-export interface TabScreenProps<Name extends keyof TabParams> {
-  route: RouteProp<TabParams, Name>;
-}
