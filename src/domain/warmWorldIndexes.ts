@@ -6,6 +6,7 @@ import { listEntries, listEntriesOfType } from './queries/entryQueries';
 import { indexLocationIdsInSteps } from './queries/locationQueries';
 import { indexPinsInSteps } from './queries/mapQueries';
 import type { World } from './schemas/worldSchemas';
+import { indexRelabelledEntriesInSteps } from './search/renamedMentions';
 import { sortEntriesInSteps } from './search/searchEntries';
 import { warmSearchKeys } from './search/searchKeys';
 import { runStepsInSlices, type Steps } from './steps';
@@ -20,6 +21,7 @@ function* indexWorldInSteps(world: World): Steps {
   yield* indexConnectionsInSteps(world);
   yield* indexPinsInSteps(world.pins);
   yield* sortEntriesInSteps(listEntries(world));
+  yield* indexRelabelledEntriesInSteps(world);
 }
 
 /** Fills the caches that the lists, the detail screen and search read, in time slices. */

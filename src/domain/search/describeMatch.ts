@@ -4,6 +4,7 @@ import { listCustomFields } from '../queries/entryQueries';
 import type { Entry } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
 import { findFirstMatchIndex, highlightWords } from './highlightWords';
+import { relabelMentions } from './renamedMentions';
 import { getSearchKey, splitQuery } from './searchKeys';
 
 /** Exceeds the length of an excerpt on each side, so markup that is cut in two is not displayed. */
@@ -49,7 +50,7 @@ function findNotesExcerpt(
     index + PARSED_CONTEXT_LENGTH,
   );
   const displayedText = joinTextRuns(listNoteTextRuns(world, { ...entry, notes }));
-  // The match can be in markup, or in the label of a mention whose target was renamed.
+  // The match can be in markup.
   return cutAtMatch(displayedText, words) ?? cutAtMatch(notes, words);
 }
 
@@ -57,7 +58,7 @@ function findExcerpt(world: World, entry: Entry, words: readonly string[]): stri
   return (
     findFieldExcerpt(entry, words) ??
     cutAtMatch(entry.summary, words) ??
-    findNotesExcerpt(world, entry, words)
+    findNotesExcerpt(world, relabelMentions(world, entry), words)
   );
 }
 

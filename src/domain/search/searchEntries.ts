@@ -1,7 +1,9 @@
 import { memoizeByReference } from '../memoize';
 import { sortByNameInSteps } from '../nameOrder';
 import type { Entry } from '../schemas/entrySchemas';
+import type { World } from '../schemas/worldSchemas';
 import { memoizeSteps, runSteps } from '../steps';
+import { indexRelabelledEntriesInSteps } from './renamedMentions';
 import { getSearchKey, splitQuery, type SearchKey } from './searchKeys';
 
 /** From the best match to the worst. */
@@ -26,11 +28,19 @@ export function sortEntriesByName<Value extends Entry>(
   return runSteps(sortEntriesInSteps(entries));
 }
 
-/** The latest search of a list. A query that extends `foldedQuery` can match only its `matches`. */
-const getLastSearch = memoizeByReference(<Value extends Entry>(entries: readonly Value[]) => ({
-  foldedQuery: '',
-  matches: sortEntriesByName(entries),
-}));
+/** In the same `world`, a query that extends `foldedQuery` can match only `matches`. */
+interface LastSearch<Value> {
+  world?: World;
+  foldedQuery: string;
+  matches: readonly Value[];
+}
+
+const getLastSearch = memoizeByReference(
+  <Value extends Entry>(entries: readonly Value[]): LastSearch<Value> => ({
+    foldedQuery: '',
+    matches: sortEntriesByName(entries),
+  }),
+);
 
 function classifyNameMatch(name: string, words: readonly string[], firstIndex: number): MatchKind {
   if (firstIndex === 0) {
@@ -66,11 +76,13 @@ function classifyMatch(key: SearchKey, words: readonly string[]): MatchKind | nu
 /**
  * Returns the `entries` that contain every word of `query`, best match first and then by name.
  * A blank `query` matches all. The name order is cached by the identity of `entries`, so filter
- * the result rather than the argument.
+ * the result rather than the argument. With `world`, a mention matches the current name of its
+ * target rather than its stored label.
  */
 export function searchEntries<Value extends Entry>(
   entries: readonly Value[],
   query: string,
+  world?: World,
 ): readonly Value[] {
   const sortedEntries = sortEntriesByName(entries);
   const words = splitQuery(query);
@@ -79,20 +91,22 @@ export function searchEntries<Value extends Entry>(
   }
   const foldedQuery = words.join(' ');
   const lastSearch = getLastSearch(entries);
-  const candidates = foldedQuery.startsWith(lastSearch.foldedQuery)
-    ? lastSearch.matches
-    : sortedEntries;
+  const relabelledEntries = world && runSteps(indexRelabelledEntriesInSteps(world));
+  const candidates =
+    lastSearch.world === world && foldedQuery.startsWith(lastSearch.foldedQuery)
+      ? lastSearch.matches
+      : sortedEntries;
 
   const matchesByKind = new Map<MatchKind, Value[]>(MATCH_KINDS.map((kind) => [kind, []]));
   const matches: Value[] = [];
   candidates.forEach((entry) => {
-    const kind = classifyMatch(getSearchKey(entry), words);
+    const kind = classifyMatch(getSearchKey(relabelledEntries?.get(entry) ?? entry), words);
     if (kind !== null) {
       matchesByKind.get(kind)?.push(entry);
       matches.push(entry);
     }
   });
-  Object.assign(lastSearch, { foldedQuery, matches });
+  Object.assign(lastSearch, { world, foldedQuery, matches });
   return [...matchesByKind.values()].flat();
 }
 

@@ -4,6 +4,8 @@ import type { Entry } from '../schemas/entrySchemas';
 import { foldText } from '../text';
 
 const ENTRIES_PER_YIELD = 20;
+/** A space or middle dot after a kana or an ideograph, which users often omit from a query. */
+const OPTIONAL_SEPARATOR_PATTERN = /(?<=[\u3005-\u9FFF])[ ・·]/g;
 
 /** The folded text of an entry, with its fields in descending order of relevance. */
 export interface SearchKey {
@@ -14,11 +16,16 @@ export interface SearchKey {
   notesIndex: number;
 }
 
+function appendUnseparatedNames(names: string): string {
+  const unseparatedNames = names.replace(OPTIONAL_SEPARATOR_PATTERN, '');
+  return unseparatedNames === names ? names : `${names}\n${unseparatedNames}`;
+}
+
 /** Cached per record, so an edit re-indexes only the edited entry. */
 export const getSearchKey = memoizeByReference((entry: Entry): SearchKey => {
   const customFields = entry.customFields.map(({ label, value }) => `${label}: ${value}`);
   const name = foldText(entry.name);
-  const names = `${name}\n${foldText(entry.aliases.join('\n'))}`;
+  const names = appendUnseparatedNames(`${name}\n${foldText(entry.aliases.join('\n'))}`);
   const details = foldText(
     [...entry.tags, entry.categoryText, entry.summary, ...customFields].join('\n'),
   );

@@ -4,6 +4,7 @@ import type { Entry } from '../../domain/schemas/entrySchemas';
 import { searchEntries } from '../../domain/search/searchEntries';
 import { warmSearchKeys } from '../../domain/search/searchKeys';
 import { useBackgroundTask } from '../hooks/useBackgroundTask';
+import { useWorld } from '../state/useWorld';
 
 interface EntrySearch<Value> {
   matches: readonly Value[];
@@ -18,9 +19,10 @@ export function useEntrySearch<Value extends Entry>(
   entries: readonly Value[],
   query: string,
 ): EntrySearch<Value> {
+  const world = useWorld();
   const searchedQuery = useDeferredValue(query.trim());
   const isIndexed = useBackgroundTask(warmSearchKeys, entries);
   const isIndexing = !isIndexed && searchedQuery !== '';
-  const matches = isIndexing ? [] : searchEntries(entries, searchedQuery);
+  const matches = isIndexing ? [] : searchEntries(entries, searchedQuery, world);
   return { matches, searchedQuery, isIndexing };
 }
