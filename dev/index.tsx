@@ -4,15 +4,15 @@ import { Platform } from 'react-native';
 import { App } from '../app/App';
 import { createDeviceServices } from '../src/device/createDeviceServices';
 import type { Services } from '../src/services/services';
+import { addPreviewStyles } from './preview/addPreviewStyles';
 import { createPreviewServices } from './preview/createPreviewServices';
-import { enableInputGrowth } from './preview/enableInputGrowth';
 
 function registerApp(services: Services): void {
   registerRootComponent(() => <App services={services} />);
 }
 
 if (Platform.OS === 'web') {
-  enableInputGrowth();
+  addPreviewStyles();
   void createPreviewServices().then(registerApp);
 } else {
   registerApp(createDeviceServices());

@@ -81,3 +81,15 @@ test('a second world replaces the first in the hub', async ({ app, page }) => {
 
   await expect(page.getByRole('heading', { name: 'Greenwater' })).toBeVisible();
 });
+
+test.describe('with animations', () => {
+  test.use({ reducedMotion: 'no-preference' });
+
+  test('a dialog focuses its input', async ({ app, page }) => {
+    await app.launch();
+
+    await page.getByRole('button', { name: 'Create world' }).click();
+
+    await expect(page.getByRole('textbox', { name: 'World name' })).toBeFocused();
+  });
+});

@@ -1,6 +1,0 @@
-/** Makes a multiline input grow with its text, as it does on a phone. */
-export function enableInputGrowth(): void {
-  const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
-  document.head.append(style);
-}
