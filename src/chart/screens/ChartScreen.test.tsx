@@ -105,6 +105,18 @@ describe('ChartScreen', () => {
     });
   });
 
+  it('takes the direction from a suggested label', async () => {
+    const viewport = await openChart({
+      relationships: [{ ...RIVALS, label: 'mother of', directed: true }],
+    });
+    await viewport.longPress(ADA_POINT);
+    await viewport.longPress(CLEO_POINT);
+
+    await pressControl('Use mother of in Red');
+
+    expect(screen.getByRole('radio', { name: 'From Ada' })).toBeChecked();
+  });
+
   it('starts a new selection after the prompt is cancelled', async () => {
     const viewport = await openChart();
     await viewport.longPress(ADA_POINT);

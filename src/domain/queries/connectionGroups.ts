@@ -1,5 +1,5 @@
 import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../entryTypes';
-import { formatAge, formatEntryYears, getAgeInYear } from '../entryYears';
+import { formatAge, formatEntryYears, getAgeInYear, getEntryPeriod } from '../entryYears';
 import { groupBy } from '../groupBy';
 import { compareByName } from '../nameOrder';
 import type { Character, Entry, EntryType, WorldEvent } from '../schemas/entrySchemas';
@@ -7,6 +7,7 @@ import type { World } from '../schemas/worldSchemas';
 import { joinDetails } from '../text';
 import { compareMarkers } from '../timeline/markerOrder';
 import { compareByFromYear, formatPeriod, getConnectionPeriod } from '../years';
+import { getYearState } from '../yearView/yearState';
 import { listIncomingLinks, listMemberships, listOutgoingLinks } from './connectionQueries';
 import { getEntry } from './entryQueries';
 import { listEntriesAtLocation } from './locationQueries';
@@ -68,6 +69,13 @@ function getMembershipGroup(world: World, subject: Entry): ConnectionGroup {
 }
 
 function formatAgeAtEvent(character: Character, event: WorldEvent): string {
+  const { startYear, endYear } = getEntryPeriod(event);
+  if (getYearState(character, startYear) === 'past') {
+    return 'already dead';
+  }
+  if (getYearState(character, endYear) === 'future') {
+    return 'not yet born';
+  }
   return formatAge(getAgeInYear(character, getEventYear(event)));
 }
 

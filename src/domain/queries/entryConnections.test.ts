@@ -52,16 +52,18 @@ describe('getEntryConnections', () => {
       buildEvent({ name: 'Adoption', startYear: -41, month: 5 }),
       buildEvent({ name: 'Death of guardian', startYear: -41, month: 2 }),
       buildEvent({ name: 'Siege', startYear: -52 }),
+      buildEvent({ name: 'Prophecy', startYear: -83 }),
     ];
     const links = events.map((event) => buildLink(event, maren));
 
     const rows = listGroupRows(buildWorld({ characters, events, links }), maren);
 
     expect(rows).toEqual([
+      ['Events', 'Prophecy', '−83 · not yet born'],
       ['Events', 'Siege', '−52 · aged 30'],
       ['Events', 'Death of guardian', '−41 · aged 41'],
       ['Events', 'Adoption', '−41 · aged 41'],
-      ['Events', 'Funeral', '−19'],
+      ['Events', 'Funeral', '−19 · already dead'],
       ['Events', 'Undated', ''],
     ]);
   });
@@ -102,7 +104,7 @@ describe('getEntryConnections', () => {
     ]);
   });
 
-  it('describes the direction of each relationship from the side of the subject', () => {
+  it('describes each relationship from its source to its target', () => {
     const relationships = [
       buildRelationship(maren, corin, { label: 'rivals', fromYear: 151 }),
       buildRelationship(corin, maren, { label: 'owes', directed: true }),
@@ -112,8 +114,8 @@ describe('getEntryConnections', () => {
     const connections = getEntryConnections(buildWorld({ characters, relationships }), maren);
 
     expect(connections.relationships).toMatchObject([
-      { entry: corin, detail: 'From Maren' },
-      { entry: corin, detail: 'To Maren' },
+      { entry: corin, detail: 'Maren → Corin' },
+      { entry: corin, detail: 'Corin → Maren' },
       { entry: corin, detail: 'Both ways · from 151' },
     ]);
   });

@@ -3,6 +3,7 @@ import type { Relationship } from '../schemas/connectionSchemas';
 import type { Entry } from '../schemas/entrySchemas';
 import type { Pin, WorldMap } from '../schemas/mapSchemas';
 import type { World } from '../schemas/worldSchemas';
+import { shortenNames } from '../shortenNames';
 import { compareText, joinDetails } from '../text';
 import { compareByFromYear, formatPeriod, getConnectionPeriod } from '../years';
 import { listConnectionGroups, type Connection, type ConnectionGroup } from './connectionGroups';
@@ -31,14 +32,14 @@ function resolveRelationship(
   relationship: Relationship,
 ): RelationshipConnection {
   const { sourceCharacterId, targetCharacterId, directed } = relationship;
-  const isSource = sourceCharacterId === subject.id;
-  const direction = `${isSource ? 'From' : 'To'} ${subject.name}`;
+  const source = getEntry(world, 'character', sourceCharacterId);
+  const target = getEntry(world, 'character', targetCharacterId);
   return {
     key: relationship.id,
     relationship,
-    entry: getEntry(world, 'character', isSource ? targetCharacterId : sourceCharacterId),
+    entry: source.id === subject.id ? target : source,
     detail: joinDetails([
-      directed ? direction : 'Both ways',
+      directed ? shortenNames(source.name, target.name).join(' → ') : 'Both ways',
       formatPeriod(getConnectionPeriod(relationship)),
     ]),
   };

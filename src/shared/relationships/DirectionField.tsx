@@ -3,10 +3,11 @@ import { useController, useWatch } from 'react-hook-form';
 import { Text, View } from 'react-native';
 
 import { findEntryOfType } from '../../domain/queries/entryQueries';
+import { shortenNames } from '../../domain/shortenNames';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useWorld } from '../state/useWorld';
 import { useTheme } from '../theme/useTheme';
-import { shortenNames, type RelationshipFormProps } from './relationshipForm';
+import type { RelationshipFormProps } from './relationshipForm';
 
 export function DirectionField({ control }: RelationshipFormProps): ReactElement {
   const { tw } = useTheme();

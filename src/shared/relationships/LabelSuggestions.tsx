@@ -36,12 +36,12 @@ export function LabelSuggestions({
       style={tw`-mx-4 -my-2 shrink-0 grow-0`}
       contentContainerStyle={tw`gap-2 px-4`}
     >
-      {suggestions.map(({ label, color }) => (
+      {suggestions.map(({ label, color, directed }) => (
         <Touchable
           key={label}
           aria-label={`Use ${label} in ${getRelationshipColorName(color)}`}
           style={tw`min-h-11 justify-center`}
-          onPress={() => onSelect({ label, color })}
+          onPress={() => onSelect({ label, color, directed })}
         >
           <RelationshipPill label={label} color={color} />
         </Touchable>

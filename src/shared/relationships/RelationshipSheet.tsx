@@ -44,16 +44,19 @@ export function RelationshipSheet({
   const updateWorld = useWorldUpdate();
   const { createId, getTime } = useServices();
   const { close } = useCurrentOverlay();
-  const { control, handleSubmit, setError, setValue } = useForm({
+  const { control, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(relationshipFormSchema),
     defaultValues: toFormValues(relationship ?? initialEnds),
   });
   const { isDirty, errors } = useFormState({ control });
   const closeIfSaved = useSaveResultHandler(setError);
 
-  function applySuggestion({ label, color }: LabelSuggestion): void {
+  function applySuggestion({ label, color, directed }: LabelSuggestion): void {
     setValue('label', label, { shouldDirty: true, shouldValidate: true });
     setValue('color', color, { shouldDirty: true });
+    if (getValues('direction') !== 'fromSecond') {
+      setValue('direction', directed ? 'fromFirst' : 'both', { shouldDirty: true });
+    }
   }
 
   async function saveRelationship(fields: RelationshipFields): Promise<void> {

@@ -3,7 +3,6 @@ import { ADA, BRAM, buildTriangleWorld } from '../../../dev/testing/chartWorlds'
 import {
   findLabelConflict,
   relationshipFormSchema,
-  shortenNames,
   toFormValues,
   type RelationshipFormValues,
 } from './relationshipForm';
@@ -61,15 +60,5 @@ describe('findLabelConflict', () => {
 
   it('accepts an edit that keeps the label', () => {
     expect(findLabelConflict(world, { ...ALLIES, toYear: 120 })).toBeNull();
-  });
-});
-
-describe('shortenNames', () => {
-  it('returns the first word after any title', () => {
-    expect(shortenNames('Maren Voss', 'Queen Sabe')).toEqual(['Maren', 'Sabe']);
-  });
-
-  it('keeps the full names if the first words are equal', () => {
-    expect(shortenNames('Aldric III', 'Aldric IV')).toEqual(['Aldric III', 'Aldric IV']);
   });
 });

@@ -11,9 +11,6 @@ import { getConnectionPeriod, isPeriodOrdered, toIntegerText } from '../../domai
 
 export type RelationshipFields = Omit<Relationship, 'id' | 'worldId' | 'updatedAt'>;
 
-const TITLE_PATTERN =
-  /^(the|king|queen|prince|princess|lord|lady|sir|captain|brother|sister|mrs?\.?|dr\.?) +/i;
-
 const characterIdSchema = z.string().min(1, 'Choose two characters');
 
 export const relationshipFormSchema = z
@@ -71,15 +68,4 @@ export function findLabelConflict(world: World, relationship: Relationship): str
     ({ id }) => id !== relationship.id,
   );
   return findCollectionViolation('relationships', [...otherRelationships, relationship]);
-}
-
-function getShortName(name: string): string {
-  return name.replace(TITLE_PATTERN, '').split(' ')[0] ?? name;
-}
-
-/** Returns one word of each name, or the full names if those words are equal. */
-export function shortenNames(firstName: string, secondName: string): [string, string] {
-  const first = getShortName(firstName);
-  const second = getShortName(secondName);
-  return first === second ? [firstName, secondName] : [first, second];
 }

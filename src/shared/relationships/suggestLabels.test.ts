@@ -17,6 +17,8 @@ describe('suggestLabels', () => {
   });
 
   it('returns the matching label with its latest colour', () => {
-    expect(suggestLabels(RELATIONSHIPS, ' RIV')).toEqual([{ label: 'rivals', color: Red }]);
+    expect(suggestLabels(RELATIONSHIPS, ' RIV')).toEqual([
+      { label: 'rivals', color: Red, directed: false },
+    ]);
   });
 });

@@ -4,7 +4,7 @@ import { toMatchKey } from '../../domain/text';
 
 const MAX_SUGGESTION_COUNT = 10;
 
-export type LabelSuggestion = Pick<Relationship, 'label' | 'color'>;
+export type LabelSuggestion = Pick<Relationship, 'label' | 'color' | 'directed'>;
 
 /** Maps the match key of each label to its latest use, most recent first. */
 const indexLatestUses = memoizeByReference((relationships: readonly Relationship[]) => {
@@ -18,7 +18,7 @@ const indexLatestUses = memoizeByReference((relationships: readonly Relationship
   return [...latestUses].sort(([, first], [, second]) => second.updatedAt - first.updatedAt);
 });
 
-/** Returns the recently used labels that contain `typedLabel`, each with its latest colour. */
+/** Returns the recently used labels that contain `typedLabel`, each as it was last used. */
 export function suggestLabels(
   relationships: readonly Relationship[],
   typedLabel: string,
@@ -27,5 +27,5 @@ export function suggestLabels(
   return indexLatestUses(relationships)
     .filter(([key]) => key.includes(typedKey))
     .slice(0, MAX_SUGGESTION_COUNT)
-    .map(([, { label, color }]) => ({ label, color }));
+    .map(([, { label, color, directed }]) => ({ label, color, directed }));
 }
