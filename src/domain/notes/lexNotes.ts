@@ -14,6 +14,9 @@ const TEXT_PATTERN = new RegExp(
   'u',
 );
 const SUPPORTED_ESCAPE_PATTERN = /^\\[*_#>+.-]/;
+/** Markdown requires a space outside `**「text」**`, which Japanese and Chinese do not write. */
+const UNSPACED_SCRIPT_PATTERN = /[\u3005-\u9FFF]/;
+const WIDE_PUNCTUATION_BEFORE_MARK_PATTERN = /[」』）】》〉。、，：！？](?=\*)/g;
 
 class NestingDepthError extends Error {}
 
@@ -45,9 +48,14 @@ class NotesTokenizer extends Tokenizer {
   }
 
   override emStrong(
-    ...ruleArguments: Parameters<Tokenizer['emStrong']>
+    source: string,
+    maskedSource: string,
+    previousCharacter = '',
   ): Tokens.Em | Tokens.Strong | undefined {
-    return this.limitDepth(() => super.emStrong(...ruleArguments));
+    const isBoundary = source.startsWith('*') && UNSPACED_SCRIPT_PATTERN.test(previousCharacter);
+    return this.limitDepth(() =>
+      super.emStrong(source, maskedSource, isBoundary ? '' : previousCharacter),
+    );
   }
 
   override escape(source: string): Tokens.Escape | undefined {
@@ -72,7 +80,9 @@ class NotesTokenizer extends Tokenizer {
 
 class NotesHooks extends Hooks {
   override emStrongMask(source: string): string {
-    return source.replace(VERBATIM_PATTERN, (text) => 'a'.repeat(text.length));
+    return source
+      .replace(VERBATIM_PATTERN, (text) => 'a'.repeat(text.length))
+      .replace(WIDE_PUNCTUATION_BEFORE_MARK_PATTERN, 'a');
   }
 }
 

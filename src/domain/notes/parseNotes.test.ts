@@ -41,6 +41,12 @@ describe('parseNotes', () => {
     expect(parseNotes(notes)).toMatchObject([{ spans: [{ text: 'text', isBold, isItalic }] }]);
   });
 
+  it('parses emphasis around Japanese brackets inside a sentence', () => {
+    expect(parseNotes('彼女は**「剣聖」**と呼ばれた')).toMatchObject([
+      { spans: [{ text: '彼女は' }, { text: '「剣聖」', isBold: true }, { text: 'と呼ばれた' }] },
+    ]);
+  });
+
   it('parses a nested list', () => {
     const innerList = { kind: 'list', items: [{ marker: '•', blocks: [buildParagraph('Sails')] }] };
 

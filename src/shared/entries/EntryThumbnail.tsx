@@ -28,6 +28,8 @@ export function EntryThumbnail({ entry, size = 44 }: EntryThumbnailProps): React
     >
       <StoredImage
         imagePath={imagePath}
+        // A centred crop of a full-length portrait would omit the head.
+        contentPosition={type === 'character' ? 'top' : 'center'}
         fallback={
           <View
             style={[
