@@ -183,3 +183,21 @@ test('renaming a tag to the name of another merges the two', async ({ app, edito
 
   await expect(editor.getButton('Rename crown, 2 entries')).toBeVisible();
 });
+
+test('"Write notes" opens the editor with the notes focused', async ({ app, editor }) => {
+  await app.launchInWorld(buildWorld({ characters }));
+  await editor.getButton(/^Maren Voss/).tap();
+
+  await editor.getButton('Write notes').tap();
+
+  await expect(editor.getInput('Notes')).toBeFocused();
+});
+
+test('a picker with nothing to choose focuses its search field', async ({ app, editor, page }) => {
+  await app.launchInWorld(buildWorld());
+  await editor.startEntry('Organisation', 'Northern Guild');
+
+  await editor.getButton('Add member').tap();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

@@ -201,3 +201,13 @@ test('an opened search result is under "Recently opened" after a restart', async
   await expect(getHeading(page, 'Recently opened')).toBeVisible();
   await expect(getButton(page, /^Éowyn/)).toBeVisible();
 });
+
+test('a second tap on the Search tab focuses the search field', async ({ app, page }) => {
+  await app.launchInWorld(buildWorld({ characters: [maren] }));
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await page.getByRole('searchbox').blur();
+
+  await page.getByRole('tab', { name: 'Search' }).tap();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

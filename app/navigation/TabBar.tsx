@@ -24,7 +24,10 @@ export function TabBar({
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name, route.params)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(route.name, route.params);
+              }}
               style={tw`grow items-center gap-0.5 pb-1 pt-2`}
             >
               <View

@@ -36,6 +36,10 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
     navigation.push('EntryEditor', { type: entry.type, entryId: entry.id });
   }
 
+  function openNotesEditor(): void {
+    navigation.push('EntryEditor', { type: entry.type, entryId: entry.id, shouldFocusNotes: true });
+  }
+
   return (
     <Screen
       title={isTitleVisible ? entry.name : undefined}
@@ -60,7 +64,7 @@ export function EntryDetail({ entry, onDelete }: EntryDetailProps): ReactElement
         <ProfileCard entry={entry} />
         {stats.length > 0 && <StatStrip stats={stats} />}
         <EntryFacts entry={entry} />
-        <NotesSection entry={entry} onWrite={openEditor} />
+        <NotesSection entry={entry} onWrite={openNotesEditor} />
         <ConnectionSections entry={entry} />
       </ScreenScrollView>
     </Screen>

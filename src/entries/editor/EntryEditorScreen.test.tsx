@@ -59,6 +59,17 @@ describe('EntryEditorScreen', () => {
     expect((await readStoredWorld(services, TEST_WORLD_ID)).characters).toHaveLength(1);
   });
 
+  it('stores each entry of a series made with "Save and add another"', async () => {
+    const services = await startCharacter();
+
+    await pressControl('Save and add another');
+    await screen.findByText('Saved Ilya Senn');
+    await enterText('Name', 'Corin Hale');
+    const { characters } = await saveForm(services);
+
+    expect(characters.map(({ name }) => name).sort()).toEqual(['Corin Hale', 'Ilya Senn']);
+  });
+
   it('keeps the form open with an error after a rejected save', async () => {
     const services = await startCharacter();
     services.keyValueStore.rejectWrites();
@@ -67,6 +78,16 @@ describe('EntryEditorScreen', () => {
 
     expect(await screen.findByRole('alert', { name: /Couldn’t save/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ilya Senn');
+  });
+
+  it('clears the search of a picker when its only match is checked', async () => {
+    await startCharacter(buildWorld({ organisations: [buildOrganisation({ name: 'Watch' })] }));
+    await pressControl('Join');
+    await enterText('Search by name', 'wat');
+
+    await pressControl(/^Watch/, 'checkbox');
+
+    expect(screen.getByLabelText('Search by name')).toHaveDisplayValue('');
   });
 
   it('clears the end year of a character who is still alive', async () => {

@@ -20,5 +20,5 @@ export function EntryEditorScreen({ route }: StackScreenProps<'EntryEditor'>): R
       </Screen>
     );
   }
-  return <EntryEditor title={title} session={session} />;
+  return <EntryEditor title={title} session={session} params={route.params} />;
 }

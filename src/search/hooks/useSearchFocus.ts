@@ -1,6 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+
+import type { TabParams } from '../../shared/navigation/routes';
 
 interface SearchFocus {
   inputRef: RefObject<TextInput | null>;
@@ -8,8 +11,9 @@ interface SearchFocus {
   releaseFocus: () => void;
 }
 
-/** Focuses the search field whenever the user switches to its tab. */
+/** Focuses the search field whenever the user switches to its tab or presses the tab again. */
 export function useSearchFocus(): SearchFocus {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
   const isTabFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
   const isReturningRef = useRef(false);
@@ -23,6 +27,16 @@ export function useSearchFocus(): SearchFocus {
       inputRef.current?.focus();
     }
   }, [isTabFocused]);
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) {
+          inputRef.current?.focus();
+        }
+      }),
+    [navigation],
+  );
 
   function releaseFocus(): void {
     isReturningRef.current = true;

@@ -19,6 +19,9 @@ import { EntryTypeSheet } from './EntryTypeSheet';
 import { useEntrySearch } from './useEntrySearch';
 import { useQuickCreate } from './useQuickCreate';
 
+/** In a longer list, typing is quicker than scrolling, so the search field takes the focus. */
+const MAX_BROWSED_COUNT = 20;
+
 interface EntryPickerSheetProps<Type extends EntryType> {
   title: string;
   types: readonly Type[];
@@ -85,6 +88,9 @@ export function EntryPickerSheet<Type extends EntryType>({
       setCheckedEntries((current) => current.filter(({ id }) => id !== entry.id));
     } else {
       setCheckedEntries((current) => [...current, entry]);
+      if (choices.length === 1) {
+        setQuery('');
+      }
     }
   }
 
@@ -132,6 +138,7 @@ export function EntryPickerSheet<Type extends EntryType>({
         <SearchField
           placeholder="Search by name"
           autoCapitalize="words"
+          autoFocus={choices.length === 0 ? canCreate : choices.length > MAX_BROWSED_COUNT}
           value={query}
           onChangeText={setQuery}
         />

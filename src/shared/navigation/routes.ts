@@ -26,7 +26,14 @@ export type StackParams = {
   /** An entry type selects the connected entries of that type. */
   ConnectionList: { entryId: string; section: EntryType | 'relationship' | 'pin' | 'mention' };
   /** Without `entryId`, or with that of a new entry's draft, the editor creates an entry. */
-  EntryEditor: { type: EntryType; entryId?: string; initialName?: string };
+  EntryEditor: {
+    type: EntryType;
+    entryId?: string;
+    initialName?: string;
+    shouldFocusNotes?: boolean;
+    /** The entry that the previous editor saved with "Save and add another". */
+    lastSavedName?: string;
+  };
   ImageView: { imagePath: string; title: string };
   MapView: { mapId: string; pinId?: string };
   EntryTimeline: { entryId: string };

@@ -11,6 +11,7 @@ import { BackButton } from '../../../shared/layout/BackButton';
 import { PageBlock } from '../../../shared/layout/PageBlock';
 import { SaveButton } from '../../../shared/layout/SaveButton';
 import { Screen } from '../../../shared/layout/Screen';
+import type { StackParams } from '../../../shared/navigation/routes';
 import { useAppNavigation } from '../../../shared/state/appContext';
 import { useWorldUpdate } from '../../../shared/state/useWorldUpdate';
 import { DraftNotices } from '../drafts/DraftNotices';
@@ -21,21 +22,25 @@ import type { EditorSession } from '../form/useEditorSession';
 import { MentionBar } from '../notes/MentionBar';
 import { createNotesStore } from '../notes/notesStore';
 import { CommonFields } from '../sections/CommonFields';
+import { AddAnotherBar } from './AddAnotherBar';
 import { EditorSections } from './EditorSections';
 import { FormScrollView, type FormScrollHandle } from './FormScrollView';
+
+type SaveCallback = (savedName: string) => void;
 
 interface EntryEditorProps {
   title: string;
   session: EditorSession;
+  params: StackParams['EntryEditor'];
 }
 
-export function EntryEditor({ title, session }: EntryEditorProps): ReactElement {
+export function EntryEditor({ title, session, params }: EntryEditorProps): ReactElement {
   const { subject, entryStatus, storedValues, draftValues } = session;
   const screenNavigation = useNavigation();
   const navigation = useAppNavigation();
   const updateWorld = useWorldUpdate();
   const scrollViewRef = useRef<FormScrollHandle>(null);
-  const [notesStore] = useState(createNotesStore);
+  const [notesStore] = useState(() => createNotesStore(params.shouldFocusNotes));
   const [saveError, setSaveError] = useState<string | null>(null);
 
   const form = useForm({
@@ -48,7 +53,6 @@ export function EntryEditor({ title, session }: EntryEditorProps): ReactElement 
   const allowRemoval = useDiscardGuard(isDirty || draftValues !== null, draftWriter.remove);
 
   function leaveEditor(): void {
-    allowRemoval();
     if (entryStatus === 'stored') {
       navigation.goBack();
     } else {
@@ -56,7 +60,11 @@ export function EntryEditor({ title, session }: EntryEditorProps): ReactElement 
     }
   }
 
-  async function saveValues(values: ValidFormValues): Promise<void> {
+  function startAnotherEntry(lastSavedName: string): void {
+    navigation.replace('EntryEditor', { type: subject.type, lastSavedName });
+  }
+
+  async function saveValues(values: ValidFormValues, onSaved: SaveCallback): Promise<void> {
     const result = await updateWorld((world, context) =>
       saveEntryForm(world, subject, values, context),
     );
@@ -67,24 +75,30 @@ export function EntryEditor({ title, session }: EntryEditorProps): ReactElement 
     await draftWriter.remove();
     // The user can leave during a slow save.
     if (screenNavigation.isFocused()) {
-      leaveEditor();
+      allowRemoval();
+      onSaved(values.name);
     }
   }
 
-  const submission = useAsyncAction(async () => {
+  const submission = useAsyncAction(async (onSaved: SaveCallback) => {
     setSaveError(null);
     const keyboardDismissal = KeyboardController.dismiss();
-    await form.handleSubmit(saveValues, (errors) => {
-      // The closing keyboard also scrolls the form.
-      void keyboardDismissal.then(() => scrollViewRef.current?.scrollToFirstError(errors));
-    })();
+    await form.handleSubmit(
+      (values) => saveValues(values, onSaved),
+      (errors) => {
+        // The closing keyboard also scrolls the form.
+        void keyboardDismissal.then(() => scrollViewRef.current?.scrollToFirstError(errors));
+      },
+    )();
   });
 
   return (
     <Screen
       title={title}
       left={<BackButton label="Cancel" hasArrow={false} />}
-      right={<SaveButton isBusy={submission.isPending} onPress={submission.run} />}
+      right={
+        <SaveButton isBusy={submission.isPending} onPress={() => submission.run(leaveEditor)} />
+      }
     >
       {saveError !== null && (
         <PageBlock>
@@ -100,7 +114,19 @@ export function EntryEditor({ title, session }: EntryEditorProps): ReactElement 
         />
         <EditorSections form={form} subject={subject} notesStore={notesStore} />
       </FormScrollView>
-      <MentionBar form={form} subject={subject} notesStore={notesStore} />
+      <MentionBar
+        form={form}
+        subject={subject}
+        notesStore={notesStore}
+        fallback={
+          entryStatus === 'new' && (
+            <AddAnotherBar
+              lastSavedName={params.lastSavedName}
+              onPress={() => submission.run(startAnotherEntry)}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -16,8 +16,8 @@ import { useTheme } from '../../../shared/theme/useTheme';
 import type { FormValues } from '../form/formValues';
 import { FormScrollContext, type FormScroll } from './formScrollContext';
 
-/** The space between the caret and the keyboard. It fits the mention bar or a row of suggestions. */
-const CARET_CLEARANCE = 96;
+/** The space between the caret and the keyboard. It fits a `KeyboardBar` and a row of suggestions. */
+const CARET_CLEARANCE = 116;
 
 export interface FormScrollHandle {
   scrollToFirstError: (errors: FieldErrors<FormValues>) => Promise<void>;

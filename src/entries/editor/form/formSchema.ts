@@ -21,9 +21,11 @@ const periodShape = { startYear: fields.yearTextSchema, endYear: fields.yearText
 /** Adds the typed text to the items, and reports any issue of the list at the text input. */
 function createTextListSchema(
   itemsSchema: z.ZodType<string[]>,
+  separator?: RegExp,
 ): z.ZodType<string[], FormValues['tags']> {
   return textListSchema.transform(({ items, text }, context) => {
-    const texts = text.trim() === '' ? items : [...items, text];
+    const typedItems = separator ? text.split(separator) : [text];
+    const texts = [...items, ...typedItems.filter((item) => item.trim() !== '')];
     const result = itemsSchema.safeParse(removeDuplicateTexts(texts));
     if (!result.success) {
       context.addIssue({
@@ -49,7 +51,7 @@ export const entryFormSchema = formValuesSchema
     day: fields.datePartTextSchema,
     customFields: validFieldListSchema,
     aliases: createTextListSchema(fields.aliasesSchema),
-    tags: createTextListSchema(fields.tagsSchema),
+    tags: createTextListSchema(fields.tagsSchema, /[,、，]/),
   })
   .refine(isPeriodOrdered, PERIOD_ORDER_ISSUE);
 

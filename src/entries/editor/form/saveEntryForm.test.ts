@@ -64,6 +64,14 @@ describe('saveEntryForm', () => {
     expect(world.characters[0]?.tags).toEqual(['royal', 'exile']);
   });
 
+  it('splits typed tags at commas', () => {
+    const tags = { items: [], text: 'royal, 主人公、剣士,' };
+
+    const world = saveChanges(buildWorld(), character, { tags });
+
+    expect(world.characters[0]?.tags).toEqual(['royal', '主人公', '剣士']);
+  });
+
   it('binds a mention that was typed by hand', () => {
     const world = saveChanges(buildWorld({ characters: [character] }), item, {
       notes: 'Forged for [[Maren Voss]].',

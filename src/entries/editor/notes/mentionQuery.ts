@@ -1,7 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { Entry } from '../../../domain/schemas/entrySchemas';
-import { splitQuery } from '../../../domain/search/searchKeys';
-import { foldText } from '../../../domain/text';
+import { getSearchKey, splitQuery } from '../../../domain/search/searchKeys';
 
 /** An "@" after a letter or digit belongs to an address, and starts no mention. */
 const TRIGGER_PATTERN = /(?:\[\[|(?<!\w)[@＠])(?!\s)([^[\]@＠\n]*)$/;
@@ -47,7 +46,8 @@ export function selectMentionTargets(
 ): Entry[] {
   const words = splitQuery(queryText);
   return matches.slice(0, MAX_SUGGESTION_COUNT).filter((entry) => {
-    const names = foldText([entry.name, ...entry.aliases].join('\n'));
+    const { text, detailsIndex } = getSearchKey(entry);
+    const names = text.slice(0, detailsIndex);
     return entry.id !== excludedId && words.every((word) => names.includes(word));
   });
 }

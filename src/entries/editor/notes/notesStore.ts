@@ -12,7 +12,7 @@ interface NotesState {
   /** Null until the user places the caret. */
   caretIndex: number | null;
   isFocused: boolean;
-  /** Controls the selection of the input from an insertion until the next input event. */
+  /** Focuses the input, and controls its selection until the next input event. */
   requestedSelection: TextRange | undefined;
 }
 
@@ -20,11 +20,11 @@ export interface NotesProps extends SectionProps {
   notesStore: StoreApi<NotesState>;
 }
 
-export function createNotesStore(): StoreApi<NotesState> {
+export function createNotesStore(shouldFocus = false): StoreApi<NotesState> {
   return createStore<NotesState>(() => ({
     caretIndex: null,
     isFocused: false,
-    requestedSelection: undefined,
+    requestedSelection: shouldFocus ? { start: 0, end: 0 } : undefined,
   }));
 }
 
