@@ -115,6 +115,19 @@ test('the hub is one tap away from ten links deep', async ({ app, page }) => {
   await expect(getButton(page, 'Characters: 3')).toBeVisible();
 });
 
+test('the hub is one tap away from a map at the end of several links', async ({ app, page }) => {
+  await app.launchInWorld(connectedWorld, { files });
+  for (const { name } of [ilya, corin, maren]) {
+    await openEntry(page, name);
+  }
+  await getButton(page, /^Open map The Reach/).tap();
+  await expect(getHeading(page, map.name)).toBeVisible();
+
+  await getButton(page, 'Go to overview').tap();
+
+  await expect(getButton(page, 'Characters: 3')).toBeVisible();
+});
+
 test('a duplicate opens with the links of its original', async ({ app, page }) => {
   await app.launchInWorld(connectedWorld, { files });
   await openEntry(page, blade.name);

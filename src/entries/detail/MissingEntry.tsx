@@ -6,12 +6,12 @@ import { Button } from '../../shared/components/Button';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { EmptyPage } from '../../shared/layout/EmptyPage';
+import { HubButton } from '../../shared/layout/HubButton';
 import { Screen } from '../../shared/layout/Screen';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { useWorldUpdate } from '../../shared/state/useWorldUpdate';
 import { findDeletedEntry } from './findDeletedEntry';
-import { HubButton } from './HubButton';
 
 /** The screen for an entry that was deleted while it was in the navigation history. */
 export function MissingEntry({ entryId }: { entryId: string }): ReactElement {

@@ -7,6 +7,7 @@ import type { WorldMap } from '../../domain/schemas/mapSchemas';
 import { IconButton } from '../../shared/components/IconButton';
 import { useIsImageMissing } from '../../shared/images/useIsImageMissing';
 import { BackButton } from '../../shared/layout/BackButton';
+import { HubButton } from '../../shared/layout/HubButton';
 import { Screen } from '../../shared/layout/Screen';
 import { useOverlay } from '../../shared/overlay/useOverlay';
 import { useAppNavigation } from '../../shared/state/appContext';
@@ -51,6 +52,7 @@ export function MapView({ map, initialPinId, backLabel }: MapViewProps): ReactEl
       left={<BackButton label={backLabel} />}
       right={
         <>
+          <HubButton />
           <IconButton icon={List} label="List pins" onPress={showPinList} />
           <IconButton icon={Ellipsis} label="Map actions" onPress={showMenu} />
         </>

@@ -51,6 +51,7 @@ export function SearchScreen(): ReactElement {
         <SearchField
           ref={inputRef}
           placeholder="Search this world"
+          autoCapitalize="words"
           selectTextOnFocus
           value={query}
           onChangeText={setQuery}

@@ -5,6 +5,7 @@ import { findEntryOfType } from '../../domain/queries/entryQueries';
 import { Button } from '../../shared/components/Button';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { EmptyPage } from '../../shared/layout/EmptyPage';
+import { HubButton } from '../../shared/layout/HubButton';
 import { Screen } from '../../shared/layout/Screen';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { useAppNavigation } from '../../shared/state/appContext';
@@ -32,7 +33,10 @@ export function EntryTimelineScreen({ route }: StackScreenProps<'EntryTimeline'>
     );
   }
   return (
-    <Screen title={subject.type === 'character' ? 'A life in order' : 'A history in order'}>
+    <Screen
+      title={subject.type === 'character' ? 'A life in order' : 'A history in order'}
+      right={<HubButton />}
+    >
       <SubjectTimeline subject={subject} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { formatYear } from '../../domain/years';
 import { Button } from '../../shared/components/Button';
 import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
+import { HubButton } from '../../shared/layout/HubButton';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenFooter } from '../../shared/layout/ScreenFooter';
 import { VirtualList } from '../../shared/layout/VirtualList';
@@ -36,7 +37,7 @@ export function YearSummaryScreen({ route }: StackScreenProps<'YearSummary'>): R
   }
 
   return (
-    <Screen title={`Year ${formatYear(year, world.yearLabel)}`}>
+    <Screen title={`Year ${formatYear(year, world.yearLabel)}`} right={<HubButton />}>
       <VirtualList
         data={listSummaryRows(summary, expandedGroupIds)}
         keyExtractor={(row) => row.key}

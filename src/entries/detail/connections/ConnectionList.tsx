@@ -5,10 +5,10 @@ import { LoadingState } from '../../../shared/components/LoadingState';
 import { NoMatches } from '../../../shared/entries/NoMatches';
 import { useEntrySearch } from '../../../shared/entries/useEntrySearch';
 import { SearchField } from '../../../shared/forms/SearchField';
+import { HubButton } from '../../../shared/layout/HubButton';
 import { PageBlock } from '../../../shared/layout/PageBlock';
 import { Screen } from '../../../shared/layout/Screen';
 import { VirtualList } from '../../../shared/layout/VirtualList';
-import { HubButton } from '../HubButton';
 
 interface ConnectionListProps<Row> {
   title: string;

@@ -21,7 +21,9 @@ export function AddAnotherBar({ lastSavedName, onPress }: AddAnotherBarProps): R
   useAnnouncement(confirmation);
   return (
     <KeyboardBar label="New entry">
-      <View style={[tw`flex-row items-center`, { paddingHorizontal: horizontal }]}>
+      <View
+        style={[tw`flex-row items-center justify-end gap-2`, { paddingHorizontal: horizontal }]}
+      >
         <Text numberOfLines={1} style={tw`type-caption flex-1`}>
           {confirmation}
         </Text>

@@ -2,8 +2,8 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '../../shared/components/IconButton';
-import { useAppNavigation } from '../../shared/state/appContext';
+import { IconButton } from '../components/IconButton';
+import { useAppNavigation } from '../state/appContext';
 
 /** The stack index after the world list, the hub, an entry list and one detail screen. */
 const MIN_STACK_INDEX = 4;
