@@ -15,8 +15,9 @@ import { readWorld, type StoredWorldResult } from './segments/readWorld';
 import type { StoredWorld } from './segments/storedWorld';
 import { writeWorld } from './segments/writeWorld';
 import { createSerialQueue, type SerialQueue } from './serialQueue';
+import { copySnapshot } from './snapshots/copySnapshot';
 import { findValidSnapshot, listSnapshots } from './snapshots/readSnapshots';
-import { copySnapshot, recoverWorld } from './snapshots/restoreSnapshot';
+import { recoverWorld } from './snapshots/recoverWorld';
 import { createSnapshotBacklog } from './snapshots/snapshotBacklog';
 import { putIndexRow } from './worldIndex';
 import type {

@@ -5,7 +5,6 @@ import {
   TEST_TIME,
 } from '../../../dev/testing/builders';
 import { copyWorld } from '../copyWorld';
-import { addNamedEntry } from '../mutations/addNamedEntry';
 import { moveToTrash } from '../trash/moveToTrash';
 import {
   bindMentions,
@@ -14,26 +13,13 @@ import {
   resolveMention,
 } from './mentionBindings';
 import { putMention } from './mentionMutations';
-import { findMentionSpans, formatMention } from './mentionSyntax';
+import { formatMention } from './mentionSyntax';
 
 const EMPTY_SOURCE = { notes: '', mentions: [] };
 const elderRen = buildCharacter({ name: 'Ren', summary: 'The elder' });
 const youngerRen = buildCharacter({ name: 'Ren', summary: 'The younger' });
 const eowyn = buildCharacter({ name: 'Éowyn' });
 const world = buildWorld({ characters: [elderRen, youngerRen, eowyn] });
-
-describe('findMentionSpans', () => {
-  it('returns the trimmed label with the indexes of its brackets', () => {
-    expect(findMentionSpans('Met [[ Ren ]].')).toEqual([{ start: 4, end: 13, label: 'Ren' }]);
-  });
-
-  it.each(['[[]]', '[[  ]]', '[[Ren', '[Ren]', '[[Ren\nVale]]', `[[${'a'.repeat(151)}]]`])(
-    'ignores %j',
-    (notes) => {
-      expect(findMentionSpans(notes)).toEqual([]);
-    },
-  );
-});
 
 describe('createMention', () => {
   it('uses the name as the label', () => {
@@ -138,18 +124,5 @@ describe('putMention', () => {
     );
 
     expect(updatedWorld.characters[0]?.mentions).toEqual([mention]);
-  });
-});
-
-describe('addNamedEntry', () => {
-  it('binds the mentions that named the entry before it existed', () => {
-    const characters = [buildCharacter({ notes: 'Born in [[Highmere]].' })];
-    const location = { id: 'highmere', type: 'location', name: 'Highmere' } as const;
-
-    const updatedWorld = addNamedEntry(buildWorld({ characters }), location, TEST_TIME);
-
-    expect(updatedWorld.characters[0]?.mentions).toEqual([
-      { label: 'Highmere', entryId: 'highmere' },
-    ]);
   });
 });
