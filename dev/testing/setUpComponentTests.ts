@@ -1,4 +1,13 @@
+import { cleanup } from '@testing-library/react-native/pure';
+import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// The automatic cleanup yields before it unmounts, which lets a timer update state outside `act`.
+afterEach(cleanup);
+
+// The preset reports version 1000.0, for which the drawer uses a deprecated API.
+const { major, minor } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 // Each of these libraries needs native code, and ships its own mock.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
