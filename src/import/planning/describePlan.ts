@@ -1,18 +1,11 @@
+import { ENTRY_TYPES } from '../../domain/entryTypes';
 import { formatCount } from '../../domain/text';
 import { hasRecognizedHeader } from '../mapping/detectHeaderRow';
 import type { Mapping } from '../mapping/mapping';
 import type { ImportPlan } from './importPlan';
 import { quoteText, summarizeCells } from './rowReport';
 
-const COUNTED_RECORD_TYPES = [
-  'character',
-  'organisation',
-  'item',
-  'event',
-  'location',
-  'membership',
-  'link',
-] as const;
+const COUNTED_RECORD_TYPES = [...ENTRY_TYPES, 'membership', 'link'] as const;
 
 /** Returns for example "a, b and c". Hermes has no `Intl.ListFormat`. */
 function formatConjunction(parts: readonly string[]): string {
