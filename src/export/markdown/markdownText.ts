@@ -9,6 +9,9 @@ const TEXT_SYNTAX_PATTERN = new RegExp(
   'g',
 );
 const LIST_NUMBER_PATTERN = /^(\d+)([.)])(?=\s|$)/;
+const LIST_ITEM_PATTERN = /^\s*([-+*]|\d+[.)])\s/;
+const CODE_INDENT_PATTERN = /^( {4}| *\t)[ \t]*/;
+const HEADING_UNDERLINE_PATTERN = /^\s*(-+|=+)\s*$/;
 const LINK_LABEL_SYNTAX_PATTERN = /[[\]|<>\\`*]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
@@ -28,6 +31,24 @@ export function escapeLines(text: string): string {
     .split(/\r\n|\r|\n/)
     .map(escapeLine)
     .join('  \n  ');
+}
+
+/**
+ * Keeps paragraphs as the app shows them. Markdown reads an indented one as a code block, in which
+ * links do not work, and one directly above a line of "-" or "=" as a heading.
+ */
+export function normalizeNoteLines(notes: string): string {
+  const lines: string[] = [];
+  let isInList = false;
+  for (const line of notes.trim().split(/\r\n|\r|\n/)) {
+    if (HEADING_UNDERLINE_PATTERN.test(line) && lines.at(-1)) {
+      lines.push('');
+    }
+    const isListItem = LIST_ITEM_PATTERN.test(line);
+    lines.push(isListItem && isInList ? line : line.replace(CODE_INDENT_PATTERN, ''));
+    isInList = isListItem || (isInList && line.trim() === '');
+  }
+  return lines.join('\n');
 }
 
 /**

@@ -123,11 +123,33 @@ describe('the page of an entry', () => {
     expect(page).toContain(notes);
   });
 
-  it('keeps an indented paragraph out of a code block', async () => {
-    const page = await exportCharacterPage({ notes: '\tFirst.\n\n\tSecond.' });
+  it.each([
+    '\tFirst.\n\n\tSecond.',
+    '## Youth\n\tShe sailed.',
+    'First.\n \n\tSecond.',
+    'First.\n\n\t1066 was cold.',
+    'First.\n\n\t*Never*, she said.',
+    '* * *\n\tLater.',
+  ])('keeps the indented paragraph of %j out of a code block', async (notes) => {
+    const page = await exportCharacterPage({ notes });
 
     expect(renderBody(page)).not.toContain('<code>');
   });
+
+  it('keeps a list item that is nested with a tab', async () => {
+    const page = await exportCharacterPage({ notes: '- one\n\t- two\n\t1. three' });
+
+    expect(page).toContain('- one\n\t- two\n\t1. three');
+  });
+
+  it.each(['---', '--', '='])(
+    'keeps a paragraph above %j from becoming a heading',
+    async (line) => {
+      const page = await exportCharacterPage({ notes: `She sailed.\n${line}\nLater.` });
+
+      expect(renderBody(page)).toContain('<p>She sailed.');
+    },
+  );
 
   it('keeps each line of a custom field in its list item', async () => {
     const customFields = [builders.buildCustomField({ value: 'Green\n1. by day' })];

@@ -14,12 +14,11 @@ import {
   formatList,
   formatSection,
   joinBlocks,
+  normalizeNoteLines,
 } from './markdownText';
 import { formatImageEmbed, formatLink, type VaultIndex } from './vaultIndex';
 
 const ENTRY_IMAGE_WIDTH = 240;
-/** Markdown reads an indented paragraph as a code block, in which links do not work. */
-const PARAGRAPH_INDENT_PATTERN = /(\n\r?\n)(?: {4}|\t)[ \t]*(?![-+*\d\s])/g;
 
 /** A mention without a target becomes its label, so that the vault has no broken link. */
 function formatNotes(index: VaultIndex, { notes, mentions }: Entry): string {
@@ -29,9 +28,7 @@ function formatNotes(index: VaultIndex, { notes, mentions }: Entry): string {
   }
 
   // `split` puts the captured labels at the odd indexes.
-  return notes
-    .trim()
-    .replace(PARAGRAPH_INDENT_PATTERN, '$1')
+  return normalizeNoteLines(notes)
     .split(MENTION_PATTERN)
     .map((part, partIndex) =>
       partIndex % 2 === 1 ? formatMentionLabel(part) : escapeNotesPart(part),
