@@ -1,9 +1,9 @@
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // The automatic cleanup yields before it unmounts, which lets a timer update state outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // The preset reports version 1000.0, for which the drawer uses a deprecated API.
 const { major, minor } = ReactNativeVersion;
