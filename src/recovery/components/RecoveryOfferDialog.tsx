@@ -8,6 +8,7 @@ import { FieldMessage } from '../../shared/forms/FieldMessage';
 import { useAsyncAction } from '../../shared/hooks/useAsyncAction';
 import { Dialog } from '../../shared/overlay/Dialog';
 import { showToast } from '../../shared/overlay/showToast';
+import { useBlockableClose } from '../../shared/overlay/useBlockableClose';
 import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
 import { useRepository, useServices } from '../../shared/state/appContext';
 import { reportSaveError } from '../../shared/state/reportSaveError';
@@ -39,18 +40,14 @@ export function RecoveryOfferDialog({ snapshot }: { snapshot: SnapshotSummary })
     recoverWorld().catch((error: unknown) => setErrorMessage(reportSaveError(services, error))),
   );
 
-  function closeUnlessPending(): void {
-    if (!recovery.isPending) {
-      close();
-    }
-  }
+  const dismiss = useBlockableClose(recovery.isPending);
 
   return (
     <Dialog
       title="Recover this world?"
       message="It couldn’t be opened, but this restore point is intact. Changes made after it may be missing."
       badge={<IconBadge icon={LifeBuoy} tone="primary" size={56} />}
-      onDismiss={closeUnlessPending}
+      onDismiss={dismiss}
       actions={
         <>
           <Button label="Not now" isDisabled={recovery.isPending} onPress={close} />

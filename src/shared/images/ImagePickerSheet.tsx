@@ -11,6 +11,7 @@ import { MenuList, type MenuItem } from '../components/MenuList';
 import { FieldMessage } from '../forms/FieldMessage';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { Sheet } from '../overlay/Sheet';
+import { useBlockableClose } from '../overlay/useBlockableClose';
 import { useCurrentOverlay } from '../overlay/useOverlay';
 import { useServices } from '../state/appContext';
 import { useWorld } from '../state/useWorld';
@@ -73,12 +74,8 @@ export function ImagePickerSheet({
     }
   });
 
-  function dismiss(): void {
-    // The form behind the sheet must not be saved before the image arrives.
-    if (!isStoring) {
-      close();
-    }
-  }
+  // The form behind the sheet must not be saved before the image arrives.
+  const dismiss = useBlockableClose(isStoring);
 
   if (deniedSource) {
     return <PermissionSheet source={deniedSource} onBeforeLeavingApp={onBeforeLeavingApp} />;

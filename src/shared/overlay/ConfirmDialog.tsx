@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../components/Button';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { Dialog } from './Dialog';
+import { useBlockableClose } from './useBlockableClose';
 import { useCurrentOverlay } from './useOverlay';
 
 interface ConfirmDialogProps {
@@ -30,10 +31,12 @@ export function ConfirmDialog({
     await onConfirm();
     close();
   });
+  const dismiss = useBlockableClose(confirmation.isPending);
   return (
     <Dialog
       title={title}
       message={message}
+      onDismiss={dismiss}
       actions={
         <>
           <Button label={cancelLabel} isDisabled={confirmation.isPending} onPress={close} />
