@@ -3,7 +3,7 @@ import { memoizeByReference } from '../memoize';
 import { listEntries } from '../queries/entryQueries';
 import type { Entry } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
-import { toMatchKey } from '../text';
+import { foldText, toMatchKey } from '../text';
 
 /** Returns the tags of `entries`, most used first. Tags that differ only in case are one tag. */
 export const listTags = memoizeByReference((entries: readonly Entry[]): readonly TextCount[] =>
@@ -12,6 +12,12 @@ export const listTags = memoizeByReference((entries: readonly Entry[]): readonly
 
 export function listWorldTags(world: World): readonly TextCount[] {
   return listTags(listEntries(world));
+}
+
+/** Returns the `tags` whose names contain `query`. */
+export function searchTags(tags: readonly TextCount[], query: string): TextCount[] {
+  const foldedQuery = foldText(query.trim());
+  return tags.filter(({ name }) => foldText(name).includes(foldedQuery));
 }
 
 const listTagKeys = memoizeByReference((tags: readonly string[]) => tags.map(toMatchKey));

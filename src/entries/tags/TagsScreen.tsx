@@ -1,8 +1,8 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactElement } from 'react';
 
-import { listWorldTags } from '../../domain/tags/tagQueries';
-import { foldText, formatCount } from '../../domain/text';
+import { listWorldTags, searchTags } from '../../domain/tags/tagQueries';
+import { formatCount } from '../../domain/text';
 import { CardFan } from '../../shared/components/CardFan';
 import { NoMatches } from '../../shared/entries/NoMatches';
 import { SearchField } from '../../shared/forms/SearchField';
@@ -16,7 +16,6 @@ import { TagRow } from './TagRow';
 export function TagsScreen(): ReactElement {
   const tags = listWorldTags(useWorld());
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query.trim());
 
   if (tags.length === 0) {
     return (
@@ -46,8 +45,8 @@ export function TagsScreen(): ReactElement {
         />
       </PageBlock>
       <VirtualList
-        data={tags.filter((tag) => foldText(tag.name).includes(foldedQuery))}
-        scrollResetKey={foldedQuery}
+        data={searchTags(tags, query)}
+        scrollResetKey={query}
         keyExtractor={(tag) => tag.name}
         renderItem={({ item: tag }) => <TagRow tag={tag} />}
         ListEmptyComponent={<NoMatches />}

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import type { Entry } from '../../domain/schemas/entrySchemas';
-import { listTags } from '../../domain/tags/tagQueries';
-import { foldText, formatCount, formatNumber } from '../../domain/text';
+import { listTags, searchTags } from '../../domain/tags/tagQueries';
+import { formatCount, formatNumber } from '../../domain/text';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { ChipGroup } from '../components/ChipGroup';
@@ -29,8 +29,7 @@ export function TagFilterSheet({ entries, selectedTags, onChange }: TagFilterPro
   const [query, setQuery] = useState('');
 
   const tags = listTags(entries);
-  const foldedQuery = foldText(query.trim());
-  const matchingTags = tags.filter(({ name }) => foldText(name).includes(foldedQuery));
+  const matchingTags = searchTags(tags, query);
   const visibleTags = matchingTags.filter(
     ({ name }, index) => index < MAX_VISIBLE_TAG_COUNT || checkedTags.includes(name),
   );
