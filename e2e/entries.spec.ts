@@ -166,7 +166,7 @@ test('a mention with no target offers to create the entry', async ({ app, page }
   await expect(page.getByRole('link', { name: 'Saltgate' })).toBeVisible();
 });
 
-test('deleting a location keeps the places inside it', async ({ app, page }) => {
+test('deleting a location keeps its child locations', async ({ app, page }) => {
   const region = buildLocation({ name: 'The Meres' });
   const town = buildLocation({ name: 'Saltgate', locationId: region.id });
   await app.launchInWorld(buildWorld({ locations: [region, town] }));

@@ -19,7 +19,7 @@ const SQUARE_IMAGE = {
   content: createPngImage({ width: 1000, height: 1000 }),
 };
 
-test('acceptance 8: a pinned event stays on its spot', async ({ app, page, touch }) => {
+test('acceptance 8: a pinned event stays at its position', async ({ app, page, touch }) => {
   const mapPage = new MapPage(page);
   const world = buildWorld({ events: [EVENT] });
   await app.launchInWorld(world);
@@ -88,7 +88,7 @@ test.describe('a map with one pin', () => {
     fittedWidth = await mapPage.getImageWidth();
   });
 
-  test('keeps the tip on its spot at 4× zoom', async ({ touch }) => {
+  test('keeps the tip at its position at 4× zoom', async ({ touch }) => {
     await touch.drag(mapPage.viewport, await mapPage.getScreenPoint({ x: 0.75, y: 0.25 }));
 
     await mapPage.getButton('Zoom in').tap();
@@ -108,7 +108,7 @@ test.describe('a map with one pin', () => {
       .toMatchObject({ width: expect.closeTo(40, 0), height: expect.closeTo(48, 0) });
   });
 
-  test('keeps the tip on its spot when the image is replaced', async ({ app, page }) => {
+  test('keeps the tip at its position when the image is replaced', async ({ app, page }) => {
     await mapPage.getButton('Map actions').tap();
     await mapPage.getButton('Replace image').tap();
     await expect(page.getByRole('dialog')).toContainText('pins may need moving');
@@ -134,7 +134,11 @@ test.describe('a map with one pin', () => {
     await mapPage.expectTipAt(EVENT.name, { x: 0.7, y: 0.4 });
   });
 
-  test('returns a dragged pin to its spot when the save fails', async ({ app, page, touch }) => {
+  test('returns a dragged pin to its position when the save fails', async ({
+    app,
+    page,
+    touch,
+  }) => {
     await app.setConditions({ rejectsWrites: true });
 
     await touch.drag(mapPage.getMarker(EVENT.name), mapPage.viewport);

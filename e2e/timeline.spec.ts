@@ -76,7 +76,7 @@ test.describe('a history of 2,000 events', () => {
     await page.getByRole('tab', { name: 'Timeline' }).tap();
   });
 
-  test('a jump lands on the nearest year with a marker', async ({ page }) => {
+  test('a jump scrolls to the nearest year with a marker', async ({ page }) => {
     await jumpToYear(page, '4903');
 
     await expect(
@@ -87,7 +87,7 @@ test.describe('a history of 2,000 events', () => {
     });
   });
 
-  test('a jump lands on the chosen era', async ({ page }) => {
+  test('a jump scrolls to the chosen era', async ({ page }) => {
     await page.getByRole('button', { name: 'Jump to an era' }).tap();
     await page.getByRole('button', { name: 'The Long Peace' }).tap();
 
@@ -104,7 +104,7 @@ test.describe('a history of 2,000 events', () => {
   });
 });
 
-test('the timeline of a character holds only that life', async ({ app, page }) => {
+test('the timeline of a character has only its own markers', async ({ app, page }) => {
   const siege = buildEvent({ startYear: 150 });
   await app.launchInWorld(
     buildWorld({ characters: [maren, corin], events: [siege], links: [buildLink(siege, maren)] }),

@@ -1,7 +1,7 @@
 import { createImagePath } from '../domain/imagePaths';
 import type { Services } from '../services/services';
 
-export interface StoredImage {
+export interface ImageFile {
   imagePath: string;
   width: number;
   height: number;
@@ -16,7 +16,7 @@ export async function storeImage(
   worldId: string,
   sourceUri: string,
   maxSide: number,
-): Promise<StoredImage> {
+): Promise<ImageFile> {
   const { uri, width, height, extension } = await services.imageProcessor.encodeImage(
     sourceUri,
     maxSide,

@@ -12,7 +12,7 @@ import { useWorld } from '../../shared/state/useWorld';
 import { useTheme } from '../../shared/theme/useTheme';
 import { filterChart, type ChartFilter } from '../utils/filterChart';
 import { listRelationshipRows, searchRelationshipRows } from '../utils/relationshipRows';
-import { RelationshipRow } from './RelationshipRow';
+import { RelationshipCard } from './RelationshipCard';
 
 /** The relationships that the chart shows, as rows that need no gesture. */
 export function RelationshipListSheet({ filter }: { filter: ChartFilter }): ReactElement {
@@ -38,7 +38,7 @@ export function RelationshipListSheet({ filter }: { filter: ChartFilter }): Reac
         data={rows}
         scrollResetKey={searchedQuery}
         keyExtractor={({ relationship }) => relationship.id}
-        renderItem={({ item }) => <RelationshipRow {...item} />}
+        renderItem={({ item }) => <RelationshipCard {...item} />}
         ListEmptyComponent={
           <Text style={tw`type-secondary px-4 py-6 text-center`}>
             {totalCount === 0

@@ -15,8 +15,10 @@ import { RelationshipListSheet } from '../components/RelationshipListSheet';
 import { useChartFilter } from '../hooks/useChartFilter';
 import { useInitialArrangement } from '../hooks/useInitialArrangement';
 
+const MIN_CHARACTER_COUNT = 2;
+
 export function ChartScreen(): ReactElement {
-  const hasChart = useWorld().characters.length >= 2;
+  const hasChart = useWorld().characters.length >= MIN_CHARACTER_COUNT;
   const showOverlay = useOverlay();
   const isArranging = useInitialArrangement();
   const filterState = useChartFilter();

@@ -9,13 +9,13 @@ import { FieldMessage } from '../../shared/forms/FieldMessage';
 import { StoredImage } from '../../shared/images/StoredImage';
 import { useImagePicker } from '../../shared/images/useImagePicker';
 import { useTheme } from '../../shared/theme/useTheme';
-import type { StoredImage as MapImage } from '../../storage/imageFiles';
+import type { ImageFile } from '../../storage/imageFiles';
 import { MapPlaceholder } from './MapPlaceholder';
 
 interface MapImageFieldProps {
-  image: MapImage | null;
+  image: ImageFile | null;
   error: string | undefined;
-  onPick: (image: MapImage) => void;
+  onPick: (image: ImageFile) => void;
 }
 
 export function MapImageField({ image, error, onPick }: MapImageFieldProps): ReactElement {

@@ -16,7 +16,7 @@ const ANCHOR_STYLE: ViewStyle = {
   transformOrigin: 'center bottom',
 };
 
-/** Stands `children` on the origin of its parent, at a screen size that `cameraScale` does not change. */
+/** Positions `children` above the origin of its parent, and cancels `cameraScale` for them. */
 export function MarkerAnchor({
   cameraScale,
   children,

@@ -113,7 +113,7 @@ describe('MapViewScreen', () => {
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('South gate');
   });
 
-  it('reaches the second of two pins at one spot', async () => {
+  it('reaches the second of two pins at one position', async () => {
     const viewport = await openMap({ pins: [PIN, buildPin(MAP, EVENT, { note: 'The keep' })] });
 
     await viewport.tap(MARKER_POINT);

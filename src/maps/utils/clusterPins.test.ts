@@ -33,7 +33,7 @@ describe('shouldZoomIntoCluster', () => {
     expect(shouldZoomIntoCluster([firstPin, ...otherPins], 5)).toBe(true);
   });
 
-  it('is false for many pins at one spot', () => {
+  it('is false for many pins at one position', () => {
     const otherPins = [0, 0, 0].map((x) => buildPinnedEntry(x, 0));
 
     expect(shouldZoomIntoCluster([firstPin, ...otherPins], 5)).toBe(false);

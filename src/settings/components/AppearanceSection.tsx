@@ -12,6 +12,7 @@ import { DARK_THEME_NAMES, LIGHT_THEME_NAMES } from '../../shared/theme/palette'
 import { useTheme } from '../../shared/theme/useTheme';
 import { ThemeSwatch } from './ThemeSwatch';
 
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
@@ -31,7 +32,7 @@ export function AppearanceSection(): ReactElement {
         value={preferences.appearance}
         onChange={(appearance) => updatePreferences({ appearance })}
       />
-      <ColumnGrid columnCount={fontScale > 1.2 ? 2 : 4} canCellsGrow>
+      <ColumnGrid columnCount={fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 2 : 4} canCellsGrow>
         {LIGHT_THEME_NAMES.map((lightTheme) => (
           <ThemeSwatch
             key={lightTheme}

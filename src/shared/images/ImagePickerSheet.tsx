@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import type { ImageSource } from '../../services/imageServices';
-import type { StoredImage } from '../../storage/imageFiles';
+import type { ImageFile } from '../../storage/imageFiles';
 import { Button } from '../components/Button';
 import { LoadingState } from '../components/LoadingState';
 import { MenuList, type MenuItem } from '../components/MenuList';
@@ -28,7 +28,7 @@ export interface ImagePickerOptions {
   /** Long side of the stored image, in pixels. */
   maxSide: number;
   /** Called after the sheet has closed. */
-  onPick: (image: StoredImage) => void;
+  onPick: (image: ImageFile) => void;
   /** Adds a "Remove image" action. */
   onRemove?: () => void;
   /** Awaited before a system picker or the system settings open, which can end the process. */

@@ -1,5 +1,5 @@
 import type { Services } from '../../services/services';
-import { storeImage, type StoredImage } from '../../storage/imageFiles';
+import { storeImage, type ImageFile } from '../../storage/imageFiles';
 
 export const IMAGE_FAILURE_MESSAGE =
   'That image couldn’t be added. Try another one, or free up some storage.';
@@ -10,7 +10,7 @@ export async function storePickedImage(
   worldId: string,
   pickedUri: string,
   maxSide: number,
-): Promise<StoredImage | null> {
+): Promise<ImageFile | null> {
   try {
     return await storeImage(services, worldId, pickedUri, maxSide);
   } catch (error) {

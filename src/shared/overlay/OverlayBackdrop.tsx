@@ -31,7 +31,7 @@ export function OverlayBackdrop({ onDismiss }: OverlayBackdropProps): ReactEleme
     <Animated.View
       entering={FadeIn.duration(OVERLAY_DURATION_MS)}
       exiting={FadeOut.duration(OVERLAY_DURATION_MS)}
-      style={tw`absolute inset-0 bg-black/50`}
+      style={tw`absolute inset-0 bg-scrim/50`}
     >
       <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={tw`flex-1`} />
     </Animated.View>

@@ -79,6 +79,7 @@ export function createTheme(themeName: ThemeName, isColorBlind: boolean): Theme 
           primary: colors.primary,
           'on-primary': colors.onPrimary,
           'on-image': colors.onImage,
+          scrim: '#000000',
           danger: colors.danger,
           warning: colors.warningText,
           'warning-fill': colors.warningFill,

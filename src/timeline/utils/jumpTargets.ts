@@ -6,7 +6,7 @@ export interface JumpTarget {
   rowIndex: number;
   /** The year to highlight. */
   year: number;
-  /** Tells the user where the jump landed. */
+  /** Names the target for the user. */
   message: string;
 }
 

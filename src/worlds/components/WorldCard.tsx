@@ -51,7 +51,7 @@ export function WorldCard({
               aria-hidden
               size="large"
               color={colors.onImage}
-              style={tw`absolute inset-0 bg-black/40`}
+              style={tw`absolute inset-0 bg-scrim/40`}
             />
           )}
         </WorldCover>

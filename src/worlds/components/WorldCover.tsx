@@ -22,7 +22,7 @@ export function WorldCover({
 }: WorldCoverProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View {...viewProps} style={[tw`overflow-hidden bg-black`, style]}>
+    <View {...viewProps} style={[tw`overflow-hidden bg-scrim`, style]}>
       <View style={tw`absolute inset-0`}>
         <StoredImage
           imagePath={world.coverImagePath}

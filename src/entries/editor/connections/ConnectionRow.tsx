@@ -5,7 +5,7 @@ import { formatEntryYears } from '../../../domain/entryYears';
 import { joinDetails } from '../../../domain/text';
 import { EntryThumbnail } from '../../../shared/entries/EntryThumbnail';
 import { RemovableRow } from '../../components/RemovableRow';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import { removeConnection, type ResolvedConnection } from './connectionChanges';
 import { getConnectionKind } from './connectionKinds';
 import { MembershipRow } from './MembershipRow';
@@ -18,7 +18,7 @@ export function ConnectionRow({
 }: SectionProps & ResolvedConnection): ReactElement {
   function removeRow(): void {
     const changes = removeConnection(form.getValues('connections'), connection.id);
-    form.setValue('connections', changes, AS_EDIT);
+    form.setValue('connections', changes, MARK_DIRTY);
   }
 
   if (getConnectionKind(subject.type).isMembership) {

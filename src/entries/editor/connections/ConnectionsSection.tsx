@@ -8,7 +8,7 @@ import { Section } from '../../../shared/components/Section';
 import { EntryPickerSheet } from '../../../shared/entries/EntryPickerSheet';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
 import { useServices } from '../../../shared/state/appContext';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import { createConnection, putConnections, sortByTargetName } from './connectionChanges';
 import { getConnectionKind } from './connectionKinds';
 import { ConnectionListSheet } from './ConnectionListSheet';
@@ -26,7 +26,7 @@ export function ConnectionsSection({ form, subject }: SectionProps): ReactElemen
 
   function addTargets(targets: readonly Entry[]): void {
     const added = targets.map((target) => createConnection(createId(), target.id));
-    form.setValue('connections', putConnections(form.getValues('connections'), added), AS_EDIT);
+    form.setValue('connections', putConnections(form.getValues('connections'), added), MARK_DIRTY);
   }
 
   function showPicker(): void {

@@ -14,7 +14,7 @@ import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { showToast } from '../../../shared/overlay/showToast';
 import { useCurrentOverlay, useOverlay } from '../../../shared/overlay/useOverlay';
 import { useServices } from '../../../shared/state/appContext';
-import { AS_EDIT, membershipFormSchema, type EntryForm } from '../form/formSchema';
+import { MARK_DIRTY, membershipFormSchema, type EntryForm } from '../form/formSchema';
 import {
   createConnection,
   putConnections,
@@ -31,7 +31,7 @@ function writeConnection(form: EntryForm, connection: Connection): void {
   form.setValue(
     'connections',
     putConnections(form.getValues('connections'), [connection]),
-    AS_EDIT,
+    MARK_DIRTY,
   );
 }
 
@@ -92,7 +92,7 @@ export function MembershipSheet({ form, connection, target }: MembershipProps): 
       submitLabel="Done"
       isDirty={isDirty}
       onSubmit={submission.run}
-      onDiscard={() => form.setValue('connections', previousChanges, AS_EDIT)}
+      onDiscard={() => form.setValue('connections', previousChanges, MARK_DIRTY)}
     >
       <FormTextField
         control={control}

@@ -10,10 +10,10 @@ import { showToast } from '../../../shared/overlay/showToast';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
 import { SortableCard } from '../../components/SortableCard';
 import { useFormScroll } from '../components/formScrollContext';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import { CustomFieldRow } from './CustomFieldRow';
 import { addPresetRows, isRowEmpty, removeRow } from './fieldList';
-import { LabelSuggestions } from './LabelSuggestions';
+import { FieldSuggestions } from './FieldSuggestions';
 
 export function CustomFieldsSection({ form, subject }: SectionProps): ReactElement {
   const showOverlay = useOverlay();
@@ -28,13 +28,13 @@ export function CustomFieldsSection({ form, subject }: SectionProps): ReactEleme
     }
     const fieldList = form.getValues('customFields');
     setAddedRowIndex(fieldList.rows.length);
-    form.setValue('customFields', addPresetRows(fieldList, [label]), AS_EDIT);
+    form.setValue('customFields', addPresetRows(fieldList, [label]), MARK_DIRTY);
     // The new row takes the focus before the sortable list has positioned it.
     revealInputAfterLayout();
   }
 
   function removeField(rowIndex: number): void {
-    form.setValue('customFields', removeRow(form.getValues('customFields'), rowIndex), AS_EDIT);
+    form.setValue('customFields', removeRow(form.getValues('customFields'), rowIndex), MARK_DIRTY);
   }
 
   function requestRemoval(rowIndex: number): void {
@@ -61,7 +61,7 @@ export function CustomFieldsSection({ form, subject }: SectionProps): ReactEleme
     >
       <SortableCard
         rowKeys={order}
-        onReorder={(newOrder) => form.setValue('customFields.order', newOrder, AS_EDIT)}
+        onReorder={(newOrder) => form.setValue('customFields.order', newOrder, MARK_DIRTY)}
         renderRow={(rowIndex, showMoveMenu) => (
           <CustomFieldRow
             form={form}
@@ -72,7 +72,7 @@ export function CustomFieldsSection({ form, subject }: SectionProps): ReactEleme
           />
         )}
       />
-      <LabelSuggestions form={form} subject={subject} order={order} onSelect={addField} />
+      <FieldSuggestions form={form} subject={subject} order={order} onSelect={addField} />
     </Section>
   );
 }

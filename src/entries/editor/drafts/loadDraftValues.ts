@@ -3,12 +3,12 @@ import type { World } from '../../../domain/schemas/worldSchemas';
 import type { Services } from '../../../services/services';
 import { storePickedImage } from '../../../shared/images/storePickedImage';
 import type { DraftStore } from '../../../storage/drafts/draftStore';
-import type { StoredImage } from '../../../storage/imageFiles';
+import type { ImageFile } from '../../../storage/imageFiles';
 import type { FormValues } from '../form/formValues';
 import { entryDraftSchema, restoreDraftValues } from './entryDraft';
 
 /** Stores the image that the user picked while Android had destroyed the activity. */
-async function storePendingImage(services: Services, worldId: string): Promise<StoredImage | null> {
+async function storePendingImage(services: Services, worldId: string): Promise<ImageFile | null> {
   const uri = await services.imagePicker.takePendingImageUri().catch(services.logError);
   return uri ? storePickedImage(services, worldId, uri, MAX_IMAGE_SIDE) : null;
 }

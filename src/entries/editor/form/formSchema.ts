@@ -68,4 +68,4 @@ export interface SectionProps {
 }
 
 /** Options of `setValue` for a change that the user made. */
-export const AS_EDIT = { shouldDirty: true };
+export const MARK_DIRTY = { shouldDirty: true };

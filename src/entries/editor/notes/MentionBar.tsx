@@ -12,7 +12,7 @@ interface MentionBarProps extends NotesProps {
   fallback: ReactNode;
 }
 
-/** Sits on top of the keyboard while a mention is being typed. */
+/** Displayed above the keyboard while a mention is being typed. */
 export function MentionBar({ fallback, ...props }: MentionBarProps): ReactNode {
   const notes = useWatch({ control: props.form.control, name: 'notes' });
   const caretIndex = useStore(props.notesStore, (state) =>

@@ -4,7 +4,7 @@ import { createMention } from '../../../domain/mentions/mentionBindings';
 import { formatMention } from '../../../domain/mentions/mentionSyntax';
 import type { Entry } from '../../../domain/schemas/entrySchemas';
 import type { World } from '../../../domain/schemas/worldSchemas';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import type { TextRange } from './mentionQuery';
 
 /** Shared by the notes input and the mention bar, which is outside the scroll view. */
@@ -42,7 +42,7 @@ export function insertMention(
   const mentionText = formatMention(mention.label);
   const caretIndex = textBefore.length + mentionText.length;
 
-  form.setValue('mentions', [...mentions, mention], AS_EDIT);
-  form.setValue('notes', textBefore + mentionText + textAfter, AS_EDIT);
+  form.setValue('mentions', [...mentions, mention], MARK_DIRTY);
+  form.setValue('notes', textBefore + mentionText + textAfter, MARK_DIRTY);
   notesStore.setState({ caretIndex, requestedSelection: { start: caretIndex, end: caretIndex } });
 }

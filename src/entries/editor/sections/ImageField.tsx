@@ -11,7 +11,7 @@ import { EntryThumbnail } from '../../../shared/entries/EntryThumbnail';
 import { useImagePicker } from '../../../shared/images/useImagePicker';
 import { useIsImageMissing } from '../../../shared/images/useIsImageMissing';
 import { useTheme } from '../../../shared/theme/useTheme';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 
 export interface ImageFieldProps extends SectionProps {
   onBeforeLeavingApp: () => Promise<void>;
@@ -34,8 +34,8 @@ export function ImageField({
     showImagePicker({
       title: label,
       maxSide: MAX_IMAGE_SIDE,
-      onPick: (image) => form.setValue('imagePath', image.imagePath, AS_EDIT),
-      onRemove: imagePath === null ? undefined : () => form.setValue('imagePath', null, AS_EDIT),
+      onPick: (image) => form.setValue('imagePath', image.imagePath, MARK_DIRTY),
+      onRemove: imagePath === null ? undefined : () => form.setValue('imagePath', null, MARK_DIRTY),
       onBeforeLeavingApp,
     });
   }

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { CardList } from '../../../shared/components/CardList';
 import { Section } from '../../../shared/components/Section';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import { PeriodFields } from './PeriodFields';
 
 export function LifespanSection({ form }: SectionProps): ReactElement {
@@ -14,7 +14,7 @@ export function LifespanSection({ form }: SectionProps): ReactElement {
   function changeAlive(isAlive: boolean): void {
     field.onChange(isAlive);
     if (isAlive) {
-      form.setValue('endYear', '', AS_EDIT);
+      form.setValue('endYear', '', MARK_DIRTY);
       form.clearErrors('endYear');
     }
   }

@@ -9,7 +9,7 @@ import { MapThumbnail } from '../../../shared/images/MapThumbnail';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
 import { useWorld } from '../../../shared/state/useWorld';
 import { RemovableRow } from '../../components/RemovableRow';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import { MapPickerSheet } from './MapPickerSheet';
 
 export function LocationMapSection({ form }: SectionProps): ReactElement {
@@ -17,7 +17,7 @@ export function LocationMapSection({ form }: SectionProps): ReactElement {
   const showOverlay = useOverlay();
   const mapId = useWatch({ control: form.control, name: 'mapId' });
   const map = mapId === null ? undefined : findMap(world, mapId);
-  const changeMap = (newMapId: string | null): void => form.setValue('mapId', newMapId, AS_EDIT);
+  const changeMap = (newMapId: string | null): void => form.setValue('mapId', newMapId, MARK_DIRTY);
   const actionLabel = map ? 'Change' : 'Choose';
   return (
     <Section

@@ -11,7 +11,7 @@ import { FieldMessage } from '../../../shared/forms/FieldMessage';
 import { useOverlay } from '../../../shared/overlay/useOverlay';
 import { useWorld } from '../../../shared/state/useWorld';
 import { RemovableRow } from '../../components/RemovableRow';
-import { AS_EDIT, type SectionProps } from '../form/formSchema';
+import { MARK_DIRTY, type SectionProps } from '../form/formSchema';
 import { describeLocation, findLocationError } from './locationChoice';
 
 export function LocationSection({ form, subject }: SectionProps): ReactElement {
@@ -31,7 +31,7 @@ export function LocationSection({ form, subject }: SectionProps): ReactElement {
           const choiceError = findLocationError(world, subject.entryId, choice);
           setError(choiceError);
           if (choiceError === null) {
-            form.setValue('locationId', choice.id, AS_EDIT);
+            form.setValue('locationId', choice.id, MARK_DIRTY);
           }
         }}
       />,
@@ -40,7 +40,7 @@ export function LocationSection({ form, subject }: SectionProps): ReactElement {
 
   function removeLocation(): void {
     setError(null);
-    form.setValue('locationId', null, AS_EDIT);
+    form.setValue('locationId', null, MARK_DIRTY);
   }
 
   const actionLabel = location ? 'Change' : 'Choose';

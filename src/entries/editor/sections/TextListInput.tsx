@@ -9,7 +9,7 @@ import { useWorld } from '../../../shared/state/useWorld';
 import { useTheme } from '../../../shared/theme/useTheme';
 import { SuggestionChips } from '../../components/SuggestionChips';
 import { ErrorAnchor } from '../components/ErrorAnchor';
-import { AS_EDIT, entryFormSchema } from '../form/formSchema';
+import { MARK_DIRTY, entryFormSchema } from '../form/formSchema';
 import { TEXT_LISTS, type TextListProps } from './textLists';
 
 export function TextListInput({
@@ -29,8 +29,8 @@ export function TextListInput({
   function addItem(text: string): void {
     const result = entryFormSchema.shape[name].safeParse({ items, text });
     if (result.success) {
-      form.setValue(`${name}.items`, result.data, AS_EDIT);
-      form.setValue(textName, '', AS_EDIT);
+      form.setValue(`${name}.items`, result.data, MARK_DIRTY);
+      form.setValue(textName, '', MARK_DIRTY);
       form.clearErrors(textName);
     } else {
       form.setError(textName, { message: result.error.issues[0]?.message });

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { Chip } from '../../../shared/components/Chip';
 import { ChipGroup } from '../../../shared/components/ChipGroup';
 import { Section } from '../../../shared/components/Section';
-import { AS_EDIT } from '../form/formSchema';
+import { MARK_DIRTY } from '../form/formSchema';
 import { TextListInput } from './TextListInput';
 import { TEXT_LISTS, type TextListProps } from './textLists';
 
@@ -17,7 +17,7 @@ export function TextListSection({ form, name }: TextListProps): ReactElement {
 
   function removeItem(removedIndex: number): void {
     const keptItems = items.filter((_, index) => index !== removedIndex);
-    form.setValue(`${name}.items`, keptItems, AS_EDIT);
+    form.setValue(`${name}.items`, keptItems, MARK_DIRTY);
   }
 
   return (

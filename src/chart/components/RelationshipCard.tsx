@@ -12,7 +12,7 @@ import { useTheme } from '../../shared/theme/useTheme';
 import { describeRelationship } from '../utils/chartDescriptions';
 import type { RelationshipRowData } from '../utils/relationshipRows';
 
-export function RelationshipRow({
+export function RelationshipCard({
   relationship,
   source,
   target,

@@ -6,18 +6,18 @@ import { useWorld } from '../../../shared/state/useWorld';
 import { SuggestionChips } from '../../components/SuggestionChips';
 import type { SectionProps } from '../form/formSchema';
 
-interface LabelSuggestionsProps extends SectionProps {
+interface FieldSuggestionsProps extends SectionProps {
   /** The indexes of the displayed rows. */
   order: readonly number[];
   onSelect: (label: string) => void;
 }
 
-export function LabelSuggestions({
+export function FieldSuggestions({
   form,
   subject,
   order,
   onSelect,
-}: LabelSuggestionsProps): ReactElement {
+}: FieldSuggestionsProps): ReactElement {
   // Counting the labels of a large world must not delay the first frame of the editor.
   const world = useDeferredValue(useWorld(), null);
   const usedLabels = useWatch({
