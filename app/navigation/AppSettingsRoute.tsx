@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSampleWorld } from '../../src/sample/useSampleWorld';
+import { useSampleWorld } from '../../src/sample/hooks/useSampleWorld';
 import { AppSettingsScreen } from '../../src/settings/screens/AppSettingsScreen';
 
 export function AppSettingsRoute(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useBackupImport } from '../../src/backup/hooks/useBackupImport';
 import { DraftOffers } from '../../src/entries/editor/drafts/DraftOffers';
 import { useWorldRecovery } from '../../src/recovery/hooks/useWorldRecovery';
-import { useSampleWorld } from '../../src/sample/useSampleWorld';
+import { useSampleWorld } from '../../src/sample/hooks/useSampleWorld';
 import { WorldListScreen } from '../../src/worlds/screens/WorldListScreen';
 
 /** Connects the world list to the features that add or recover a world. */

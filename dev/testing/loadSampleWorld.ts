@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { World } from '../../src/domain/schemas/worldSchemas';
-import { createSampleWorld } from '../../src/sample/createSampleWorld';
+import { createSampleWorld } from '../../src/sample/utils/createSampleWorld';
 import { createIdSequence, TEST_TIME } from './builders';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets/sample');

@@ -1,8 +1,8 @@
-import { buildMutationContext } from '../../dev/testing/builders';
-import { findContinuityIssues } from '../domain/continuity/findContinuityIssues';
-import { resolveMention } from '../domain/mentions/mentionBindings';
-import { findMentionSpans } from '../domain/mentions/mentionSyntax';
-import { listEntries } from '../domain/queries/entryQueries';
+import { buildMutationContext } from '../../../dev/testing/builders';
+import { findContinuityIssues } from '../../domain/continuity/findContinuityIssues';
+import { resolveMention } from '../../domain/mentions/mentionBindings';
+import { findMentionSpans } from '../../domain/mentions/mentionSyntax';
+import { listEntries } from '../../domain/queries/entryQueries';
 import { createSampleWorld } from './createSampleWorld';
 
 describe('createSampleWorld', () => {

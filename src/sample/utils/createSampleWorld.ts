@@ -1,9 +1,9 @@
-import { copyWorld, type WorldCopy } from '../domain/copyWorld';
-import { putEntries } from '../domain/mutations/entryMutations';
-import type { MutationContext } from '../domain/mutations/mutation';
-import { listEntries } from '../domain/queries/entryQueries';
-import { parseWorldDocument } from '../domain/worldDocument';
-import sampleDocument from './sampleWorld.json';
+import { copyWorld, type WorldCopy } from '../../domain/copyWorld';
+import { putEntries } from '../../domain/mutations/entryMutations';
+import type { MutationContext } from '../../domain/mutations/mutation';
+import { listEntries } from '../../domain/queries/entryQueries';
+import { parseWorldDocument } from '../../domain/worldDocument';
+import sampleDocument from '../sampleWorld.json';
 
 /** The entries that introduce the story under "Recently edited", first to last. */
 const FEATURED_ENTRY_IDS = [

@@ -1,10 +1,10 @@
-import type { World } from '../domain/schemas/worldSchemas';
-import { useAsyncAction, type AsyncAction } from '../shared/hooks/useAsyncAction';
-import { useRepository, useServices } from '../shared/state/appContext';
-import { useWorldOpener } from '../shared/state/useWorldOpener';
-import { useSaveReport } from '../shared/state/useWorldUpdate';
-import { createSampleWorld } from './createSampleWorld';
-import { SAMPLE_IMAGES } from './sampleImages';
+import type { World } from '../../domain/schemas/worldSchemas';
+import { useAsyncAction, type AsyncAction } from '../../shared/hooks/useAsyncAction';
+import { useRepository, useServices } from '../../shared/state/appContext';
+import { useWorldOpener } from '../../shared/state/useWorldOpener';
+import { useSaveReport } from '../../shared/state/useWorldUpdate';
+import { createSampleWorld } from '../utils/createSampleWorld';
+import { SAMPLE_IMAGES } from '../utils/sampleImages';
 
 /** Returns the action that stores the sample as an ordinary world and opens it. */
 export function useSampleWorld(): AsyncAction {
