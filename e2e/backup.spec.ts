@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import {
   BACKUP_IMAGES,
@@ -6,17 +6,13 @@ import {
   exportArchive,
   readDataText,
 } from '../dev/testing/backupFixtures';
+import { getButton, openWorldSetting } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/PreviewApp';
 
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function openBackupScreen(app: PreviewApp, page: Page): Promise<void> {
   await app.launchInWorld(BACKUP_WORLD, { files: BACKUP_IMAGES });
-  await getButton(page, 'World settings').tap();
-  await getButton(page, /Export a backup/).tap();
+  await openWorldSetting(page, 'Export a backup');
 }
 
 async function deleteWorld(page: Page): Promise<void> {

@@ -1,5 +1,6 @@
 import { buildCharacter, buildCustomField, buildWorld } from '../dev/testing/builders';
 import { createPngImage } from '../dev/testing/createPngImage';
+import { openWorldSetting } from './support/controls';
 import { EditorPage } from './support/EditorPage';
 import { test as baseTest, expect } from './support/fixtures';
 
@@ -156,10 +157,9 @@ test('dragging a custom field changes the saved order', async ({ app, page, touc
   await expect(page.getByText(/^(Fears|Voice|Wants)$/)).toHaveText(['Voice', 'Wants', 'Fears']);
 });
 
-test('a new entry starts with the fields of its template', async ({ app, editor }) => {
+test('a new entry starts with the fields of its template', async ({ app, page, editor }) => {
   await app.launchInWorld(buildWorld());
-  await editor.getButton('World settings').tap();
-  await editor.getButton(/^Field templates/).tap();
+  await openWorldSetting(page, 'Field templates');
   await editor.getButton('Add field for items').tap();
   await editor.getInput('Field label').fill('Maker');
   await editor.getButton('Add').tap();
@@ -171,11 +171,10 @@ test('a new entry starts with the fields of its template', async ({ app, editor 
   await expect(editor.getInput('Value of Maker')).toBeVisible();
 });
 
-test('renaming a tag to the name of another merges the two', async ({ app, editor }) => {
+test('renaming a tag to the name of another merges the two', async ({ app, page, editor }) => {
   const taggedCharacters = ['royal', 'crown'].map((tag) => buildCharacter({ tags: [tag] }));
   await app.launchInWorld(buildWorld({ characters: taggedCharacters }));
-  await editor.getButton('World settings').tap();
-  await editor.getButton(/^Tags/).tap();
+  await openWorldSetting(page, 'Tags');
 
   await editor.getButton('Rename royal, 1 entry').tap();
   await editor.getInput('Tag name').fill('crown');

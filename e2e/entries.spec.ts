@@ -13,6 +13,7 @@ import {
 } from '../dev/testing/builders';
 import { createPngImage } from '../dev/testing/createPngImage';
 import { ChartPage } from './support/ChartPage';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { MapPage } from './support/MapPage';
 
@@ -35,10 +36,6 @@ const connectedWorld = buildWorld({
   maps: [map],
   pins: [buildPin(map, maren, { x: 0.3, y: 0.3, note: 'Her workshop' }), buildPin(map, siege)],
 });
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true }).last();

@@ -4,7 +4,7 @@ import { EditorPage } from './support/EditorPage';
 import { expect, test } from './support/fixtures';
 import { MapPage } from './support/MapPage';
 
-// Checks 2 to 9 already run with every host unreachable except the preview server. This test also
+// Every test runs with every host unreachable except the preview server. This test also
 // disconnects that server, before any screen of a world has loaded.
 test('acceptance 12: a world is usable in airplane mode', async ({ app, context, page }) => {
   const editor = new EditorPage(page);

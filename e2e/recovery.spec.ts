@@ -1,29 +1,20 @@
-import type { Page } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildCharacter, buildWorld, TEST_TIME } from '../dev/testing/builders';
 import { CONNECTED_RECORDS, CONNECTED_WORLD } from '../dev/testing/connectedWorld';
 import { buildSegmentedWorld, TEST_ROOT_KEY } from '../dev/testing/storageFixtures';
 import { moveToTrash } from '../src/domain/trash/moveToTrash';
+import { getButton, openWorldSetting } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const WORLD_WITH_TRASH = moveToTrash(CONNECTED_WORLD, [CONNECTED_RECORDS.hero.id], TEST_TIME);
 
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-async function openFromSettings(page: Page, name: RegExp): Promise<void> {
-  await tapButton(page, 'World settings');
-  await tapButton(page, name);
-}
-
 test.describe('Recently deleted', () => {
   test('a restored entry survives a restart', async ({ app, page }) => {
     await app.launchInWorld(WORLD_WITH_TRASH);
-    await openFromSettings(page, /^Recently deleted/);
+    await openWorldSetting(page, 'Recently deleted');
 
-    await tapButton(page, 'Restore Maren Voss');
+    await getButton(page, 'Restore Maren Voss').tap();
     await page.getByText('Restored Maren Voss').waitFor();
     await app.restart();
 
@@ -32,10 +23,10 @@ test.describe('Recently deleted', () => {
 
   test('Delete forever removes the entry from the stored world', async ({ app, page }) => {
     await app.launchInWorld(WORLD_WITH_TRASH);
-    await openFromSettings(page, /^Recently deleted/);
+    await openWorldSetting(page, 'Recently deleted');
 
-    await tapButton(page, 'Delete forever: Maren Voss');
-    await tapButton(page, 'Delete forever');
+    await getButton(page, 'Delete forever: Maren Voss').tap();
+    await getButton(page, 'Delete forever').tap();
 
     await expect.poll(() => app.storage.getItem(TEST_ROOT_KEY)).not.toContain('Maren Voss');
   });
@@ -44,7 +35,7 @@ test.describe('Recently deleted', () => {
     await app.setTime(TEST_TIME + 31 * millisecondsInDay);
     await app.launchInWorld(WORLD_WITH_TRASH);
 
-    await openFromSettings(page, /^Recently deleted/);
+    await openWorldSetting(page, 'Recently deleted');
 
     await expect(page.getByRole('heading', { name: 'Nothing to restore' })).toBeVisible();
   });
@@ -54,7 +45,7 @@ test.describe('Recently deleted', () => {
     const characterIds = characters.map(({ id }) => id);
     await app.launchInWorld(moveToTrash(buildWorld({ characters }), characterIds, TEST_TIME));
 
-    await openFromSettings(page, /^Recently deleted/);
+    await openWorldSetting(page, 'Recently deleted');
 
     const restoreButtons = page.getByRole('button', { name: 'Restore Maren Voss' });
     await expect(restoreButtons.nth(4)).toBeVisible();
@@ -69,8 +60,8 @@ test.describe('Restore points', () => {
       values: { [TEST_ROOT_KEY]: '{"schemaVer' },
     });
 
-    await tapButton(page, 'Open Test World');
-    await tapButton(page, 'Recover');
+    await getButton(page, 'Open Test World').tap();
+    await getButton(page, 'Recover').tap();
     await page.getByText('Recovered Test World').waitFor();
     await app.restart();
 
@@ -79,28 +70,28 @@ test.describe('Restore points', () => {
 
   test('an edit followed by a pause survives a cleared database', async ({ app, page }) => {
     await app.launch({ worlds: [buildWorld()] });
-    await tapButton(page, 'More actions for Test World');
-    await tapButton(page, 'Rename');
+    await getButton(page, 'More actions for Test World').tap();
+    await getButton(page, 'Rename').tap();
     await page.getByRole('textbox', { name: 'World name' }).fill('Greenwater');
-    await tapButton(page, 'Rename');
+    await getButton(page, 'Rename').tap();
     await expect
       .poll(() => app.storage.listFilePaths())
       .toContainEqual(expect.stringMatching(/\/2-\d+\.json$/));
     await Promise.all((await app.storage.getAllKeys()).map((key) => app.storage.removeItem(key)));
     await app.restart();
 
-    await tapButton(page, 'Open Greenwater');
-    await tapButton(page, 'Recover');
+    await getButton(page, 'Open Greenwater').tap();
+    await getButton(page, 'Recover').tap();
 
     await expect(page.getByRole('heading', { name: 'Greenwater' })).toBeVisible();
   });
 
   test('a restore point becomes a second world', async ({ app, page }) => {
     await app.launchInWorld(CONNECTED_WORLD);
-    await openFromSettings(page, /^Restore points/);
+    await openWorldSetting(page, 'Restore points');
 
-    await tapButton(page, /^Restore as a new world/);
-    await tapButton(page, 'Restore');
+    await getButton(page, /^Restore as a new world/).tap();
+    await getButton(page, 'Restore').tap();
     await page.getByRole('heading', { name: 'Test World (restored)' }).waitFor();
     await app.restart();
 

@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getCenter, type Point } from './Touchscreen';
+import type { Point } from '../../src/domain/geometry';
+import { getBox, getButton } from './controls';
+import { getCenter } from './Touchscreen';
 
 /** Locates the parts of the relationship chart. */
 export class ChartPage {
@@ -17,7 +19,7 @@ export class ChartPage {
   }
 
   getButton(name: string): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   /** Locates the node or edge label whose accessible name starts with `text`. */
@@ -34,7 +36,7 @@ export class ChartPage {
   async getNodeOffset(fromName: string, toName: string): Promise<Point> {
     const from = await getCenter(this.getElement(fromName));
     const to = await getCenter(this.getElement(toName));
-    const { width } = (await this.getElement(fromName).boundingBox())!;
+    const { width } = await getBox(this.getElement(fromName));
     return { x: (to.x - from.x) / width, y: (to.y - from.y) / width };
   }
 

@@ -1,11 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './controls';
+
 /** Drives the entry editor. */
 export class EditorPage {
   constructor(private readonly page: Page) {}
 
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   getInput(name: string): Locator {

@@ -1,14 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Point, Rect } from '../../src/domain/geometry';
-
-async function getBox(locator: Locator): Promise<Rect> {
-  const box = await locator.boundingBox();
-  if (box === null) {
-    throw new Error(`locator ${locator} is not visible`);
-  }
-  return box;
-}
+import type { Point } from '../../src/domain/geometry';
+import { getBox, getButton } from './controls';
 
 /** Locates the parts of the map screens. A position is a fraction of the image's size. */
 export class MapPage {
@@ -23,7 +16,7 @@ export class MapPage {
   }
 
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   /** A marker receives no pointer events, so touch it through `Touchscreen`. */

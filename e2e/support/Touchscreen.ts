@@ -1,9 +1,7 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../src/domain/geometry';
+import { getBox } from './controls';
 
 /** A locator stands for the centre of its element. */
 type TouchTarget = Locator | Point;
@@ -18,10 +16,7 @@ export async function getCenter(target: TouchTarget): Promise<Point> {
   if ('x' in target) {
     return target;
   }
-  const box = await target.boundingBox();
-  if (box === null) {
-    throw new Error(`target ${target} is not visible`);
-  }
+  const box = await getBox(target);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { openWorldSetting } from './controls';
 import type { PreviewApp } from './PreviewApp';
 
 /** Opens the import screen from the hub. */
 export async function openSpreadsheetImport(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'World settings' }).tap();
-  await page.getByRole('button', { name: 'Import a spreadsheet' }).tap();
+  await openWorldSetting(page, 'Import a spreadsheet');
 }
 
 export function chooseSpreadsheet(
