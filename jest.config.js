@@ -30,6 +30,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default on two cores is one worker. More than two repeat the same cold transforms.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {
