@@ -9,6 +9,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { findEntryOfType } from '../../domain/queries/entryQueries';
 import type { Character } from '../../domain/schemas/entrySchemas';
+import { useLastActiveValue } from '../../shared/hooks/useLastActiveValue';
 import type { TabParams } from '../../shared/navigation/routes';
 import { useWorldStore } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
@@ -25,10 +26,7 @@ export interface ChartFilterState {
 function useVisibleYear(): number | null {
   const isFocused = useIsFocused();
   const selectedYear = useWorldStore((state) => state.selectedYear);
-  const [year, setYear] = useState(selectedYear);
-  if (isFocused && year !== selectedYear) {
-    setYear(selectedYear);
-  }
+  const year = useLastActiveValue(selectedYear, isFocused);
   return useDeferredValue(year);
 }
 

@@ -108,7 +108,7 @@ export function buildChartScene(
 
   const isDetailed = scale >= MIN_DETAIL_SCALE;
   const hasLabels = isDetailed || isSparse;
-  const labelledEdges = edges
+  const labeledEdges = edges
     .filter(({ curve }) => hasLabels && containsPoint(rect, getCurvePoint(curve, 0.5)))
     .slice(0, MAX_LABEL_COUNT);
   const badgeRects = visibleNodes.flatMap((node) => getBadgeRect(node, year, textScale) ?? []);
@@ -118,6 +118,6 @@ export function buildChartScene(
     namedNodes: new Set(isDetailed ? visibleNodes : selectNamedNodes(visibleNodes, textScale)),
     dots: [],
     hasLabels,
-    labels: placeLabels(visibleNodes, labelledEdges, textScale, badgeRects),
+    labels: placeLabels(visibleNodes, labeledEdges, textScale, badgeRects),
   };
 }

@@ -13,7 +13,6 @@ interface TextInputDialogProps {
   title: string;
   message?: string;
   label: string;
-  placeholder?: string;
   initialText?: string;
   schema: z.ZodType<string, string>;
   lengthLimit: number;
@@ -27,7 +26,6 @@ export function TextInputDialog({
   title,
   message,
   label,
-  placeholder,
   initialText = '',
   schema,
   lengthLimit,
@@ -74,7 +72,6 @@ export function TextInputDialog({
       <TextField
         autoFocus
         label={label}
-        placeholder={placeholder}
         value={text}
         error={error}
         lengthLimit={lengthLimit}

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { useLastActiveValue } from '../hooks/useLastActiveValue';
 import { useWorldStore } from './appContext';
 import { WorldContext } from './useWorld';
 
@@ -11,9 +12,6 @@ interface WorldProviderProps {
 
 export function WorldProvider({ isActive, children }: WorldProviderProps): ReactElement {
   const committedWorld = useWorldStore((state) => state.world);
-  const [world, setWorld] = useState(committedWorld);
-  if (isActive && world !== committedWorld) {
-    setWorld(committedWorld);
-  }
+  const world = useLastActiveValue(committedWorld, isActive);
   return <WorldContext value={world}>{children}</WorldContext>;
 }
