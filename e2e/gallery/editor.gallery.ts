@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildCharacter,
   buildCustomField,
@@ -9,14 +7,9 @@ import {
   TEST_WORLD_ID,
 } from '../../dev/testing/builders';
 import { loadSampleWorld } from '../../dev/testing/loadSampleWorld';
+import { scrollToHeading } from '../support/controls';
 import { EditorPage } from '../support/EditorPage';
 import { expect, test } from '../support/fixtures';
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.parentElement?.scrollIntoView());
-}
 
 test('character editor', async ({ app, page, captureScreen }) => {
   const editor = new EditorPage(page);

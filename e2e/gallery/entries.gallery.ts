@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildCharacter,
   buildCustomField,
@@ -10,6 +8,7 @@ import {
   TEST_WORLD_ID,
 } from '../../dev/testing/builders';
 import { loadSampleWorld } from '../../dev/testing/loadSampleWorld';
+import { scrollToHeading, tapButtons } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const LONGEST_NAME = 'Wolfeschlegelsteinha'.repeat(5);
@@ -31,21 +30,11 @@ Her teacher was [[Old Nan]].
 ---
 <b>HTML</b> and https://example.com/_a_/b stay text.`;
 
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().tap();
-}
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.parentElement?.scrollIntoView());
-}
-
 test('entry lists', async ({ app, page, captureScreen }) => {
   const { world, files } = loadSampleWorld();
   await app.launchInWorld(world, { files });
 
-  await tapButton(page, /^Characters:/);
+  await tapButtons(page, /^Characters:/);
   await expect(page.getByRole('button', { name: /^Aldric IV/ })).toBeVisible();
   await captureScreen('entry-list');
 
@@ -53,9 +42,7 @@ test('entry lists', async ({ app, page, captureScreen }) => {
   await page.getByRole('checkbox', { name: /^north/ }).tap();
   await captureScreen('entry-list-tags');
 
-  await tapButton(page, 'Done');
-  await tapButton(page, 'World');
-  await tapButton(page, /^Organisations:/);
+  await tapButtons(page, 'Done', 'World', /^Organisations:/);
   await expect(page.getByRole('button', { name: /^Ember Watch/ })).toBeVisible();
   await captureScreen('entry-list-categories');
 
@@ -68,7 +55,7 @@ test('entry detail', async ({ app, page, captureScreen }) => {
   const { world, files } = loadSampleWorld();
   await app.launchInWorld(world, { files });
 
-  await tapButton(page, /^Maren Voss/);
+  await tapButtons(page, /^Maren Voss/);
   await expect(page.getByRole('heading', { name: 'Maren Voss' })).toBeVisible();
   await captureScreen('entry-detail');
 
@@ -78,14 +65,13 @@ test('entry detail', async ({ app, page, captureScreen }) => {
   await scrollToHeading(page, 'On the map');
   await captureScreen('entry-detail-pins');
 
-  await tapButton(page, 'More actions');
+  await tapButtons(page, 'More actions');
   await captureScreen('entry-detail-menu');
 
-  await tapButton(page, 'Delete');
+  await tapButtons(page, 'Delete');
   await captureScreen('entry-detail-delete');
 
-  await tapButton(page, 'Cancel');
-  await tapButton(page, /^Siege of Highmere/);
+  await tapButtons(page, 'Cancel', /^Siege of Highmere/);
   await expect(page.getByRole('heading', { name: 'Siege of Highmere' })).toBeVisible();
   await captureScreen('entry-detail-event');
 
@@ -93,14 +79,12 @@ test('entry detail', async ({ app, page, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'Places inside' })).toBeVisible();
   await captureScreen('entry-detail-location');
 
-  await tapButton(page, 'Highmere');
+  await tapButtons(page, 'Highmere');
   await page.getByRole('link', { name: 'The Reach' }).first().tap();
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete');
+  await tapButtons(page, 'More actions', 'Delete');
   await captureScreen('entry-detail-delete-location');
 
-  await tapButton(page, 'Delete');
-  await tapButton(page, 'Back');
+  await tapButtons(page, 'Delete', 'Back');
   await expect(page.getByRole('heading', { name: 'This entry was deleted' })).toBeVisible();
   await captureScreen('entry-detail-deleted');
 });
@@ -132,26 +116,25 @@ test('entries at their limits', async ({ app, page, captureScreen }) => {
     }),
   );
 
-  await tapButton(page, /^Items:/);
+  await tapButtons(page, /^Items:/);
   await expect(page.getByRole('heading', { name: 'No items yet' })).toBeVisible();
   await captureScreen('entry-list-empty');
 
-  await tapButton(page, 'World');
-  await tapButton(page, /^Characters:/);
+  await tapButtons(page, 'World', /^Characters:/);
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen('entry-list-unusual-names');
 
-  await tapButton(page, /^Aolfe/);
+  await tapButtons(page, /^Aolfe/);
   await expect(page.getByRole('button', { name: 'The image is missing' })).toBeVisible();
   await captureScreen('entry-detail-longest');
 
   await scrollToHeading(page, 'Notes');
   await captureScreen('entry-detail-notes');
 
-  await tapButton(page, 'Create or link Old Nan');
+  await tapButtons(page, 'Create or link Old Nan');
   await captureScreen('entry-detail-unresolved-mention');
 
-  await tapButton(page, 'Link to an existing entry');
+  await tapButtons(page, 'Link to an existing entry');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen('entry-picker');
 
@@ -159,22 +142,22 @@ test('entries at their limits', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen('entry-picker-no-matches');
 
-  await tapButton(page, 'Cancel');
+  await tapButtons(page, 'Cancel');
   await scrollToHeading(page, 'Relationships');
   await captureScreen('entry-detail-relationships');
 
-  await tapButton(page, /^ليلى/);
+  await tapButtons(page, /^ليلى/);
   await expect(page.getByRole('button', { name: 'Write notes' })).toBeVisible();
   await captureScreen('entry-detail-sparse');
 
-  await tapButton(page, /^The Host/);
+  await tapButtons(page, /^The Host/);
   await page.getByRole('button', { name: 'Read all notes' }).scrollIntoViewIfNeeded();
   await captureScreen('entry-detail-long-notes');
 
   await scrollToHeading(page, 'Members');
   await captureScreen('entry-detail-members');
 
-  await tapButton(page, /^Show all/);
+  await tapButtons(page, /^Show all/);
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen('entry-connection-list');
 });
@@ -195,11 +178,7 @@ test('search', async ({ app, page, captureScreen }) => {
   await expect(page.getByRole('button', { name: /^Lantern Guild/ })).toBeVisible();
   await captureScreen('search-results');
 
-  await tapButton(page, /^Lantern Guild/);
-  await tapButton(page, /^Maren Voss/);
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Clear search');
+  await tapButtons(page, /^Lantern Guild/, /^Maren Voss/, 'Back', 'Back', 'Clear search');
   await expect(page.getByRole('heading', { name: 'Recently opened' })).toBeVisible();
   await captureScreen('search-recent');
 });

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { readFileSync } from 'node:fs';
 
@@ -9,6 +8,7 @@ import { TEST_ROOT_KEY } from '../../dev/testing/storageFixtures';
 import { putEntries } from '../../src/domain/mutations/entryMutations';
 import { moveToTrash } from '../../src/domain/trash/moveToTrash';
 import { createWorldRepository } from '../../src/storage/worldRepository';
+import { tapButtons } from '../support/controls';
 import { test } from '../support/fixtures';
 import type { InitialData } from '../support/storeInitialData';
 
@@ -39,12 +39,6 @@ async function buildEditHistory(): Promise<InitialData> {
   const { documentFiles, keyValueStore } = services;
   const files = documentFiles.listPaths().map((path) => [path, documentFiles.readBytes(path)]);
   return { files: Object.fromEntries(files), values: Object.fromEntries(keyValueStore.values) };
-}
-
-async function tapButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).first().tap();
-  }
 }
 
 test('trash', async ({ app, page, captureScreen }) => {

@@ -6,6 +6,19 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Taps the first button with each of `names`, in order. */
+export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await getButton(page, name).first().tap();
+  }
+}
+
+export async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.parentElement?.scrollIntoView());
+}
+
 export async function getBox(locator: Locator): Promise<Rect> {
   const box = await locator.boundingBox();
   if (box === null) {
