@@ -1,12 +1,13 @@
 import { cleanupAsync } from '@testing-library/react-native/pure';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
 import 'react-native-gesture-handler/jestSetup';
 
 // The automatic cleanup yields before it unmounts, which lets a timer update state outside `act`.
 afterEach(cleanupAsync);
 
 // The preset reports version 1000.0, for which the drawer uses a deprecated API.
-const { major, minor } = ReactNativeVersion;
+const [major, minor] = version.split('.').map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 // Each of these libraries needs native code, and ships its own mock.

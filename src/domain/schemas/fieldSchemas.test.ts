@@ -26,14 +26,14 @@ describe('yearTextSchema', () => {
     (text) => {
       const result = yearTextSchema.safeParse(text);
 
-      expect(result.error?.issues[0].message).toBe('Enter a whole year, such as 120 or −300');
+      expect(result.error?.issues[0]?.message).toBe('Enter a whole year, such as 120 or −300');
     },
   );
 
   it.each(['1000000', '-1000000', '9'.repeat(400)])('rejects out-of-range year %#', (text) => {
     const result = yearTextSchema.safeParse(text);
 
-    expect(result.error?.issues[0].message).toBe('Use a year from −999,999 to 999,999');
+    expect(result.error?.issues[0]?.message).toBe('Use a year from −999,999 to 999,999');
   });
 });
 
@@ -67,6 +67,6 @@ describe('notesSchema', () => {
   it('names the limit in its error', () => {
     const result = notesSchema.safeParse('x'.repeat(20_001));
 
-    expect(result.error?.issues[0].message).toBe('Use at most 20,000 characters');
+    expect(result.error?.issues[0]?.message).toBe('Use at most 20,000 characters');
   });
 });

@@ -11,7 +11,7 @@ import { restoreFromTrash } from './restoreFromTrash';
 const { hero, rival, guild, sword, map, region, city } = CONNECTED_RECORDS;
 
 function deleteInOrder(world: World, ...subjects: { id: string }[]): World {
-  return subjects.reduce((result, { id }) => moveToTrash(result, [id], TEST_TIME), world);
+  return subjects.reduce<World>((result, { id }) => moveToTrash(result, [id], TEST_TIME), world);
 }
 
 describe('restoreFromTrash', () => {

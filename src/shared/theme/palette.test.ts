@@ -4,11 +4,11 @@ const MIN_TEXT_CONTRAST = 4.5;
 
 /** Relative luminance as WCAG 2 defines it. */
 function getLuminance(hexColor: string): number {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
+  function getChannel(offset: number): number {
     const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+  }
+  return 0.2126 * getChannel(1) + 0.7152 * getChannel(3) + 0.0722 * getChannel(5);
 }
 
 function getLowestContrast(textColors: string[], backgroundColors: string[]): number {
