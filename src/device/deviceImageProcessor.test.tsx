@@ -17,6 +17,7 @@ jest.mock('expo-image', () => ({
   Image: {
     loadAsync: () => mockLoadImage(),
     generateThumbhashAsync: () => mockGenerateThumbhash(),
+    clearDiskCache: async () => true,
   },
 }));
 jest.mock('expo-image-manipulator', () => ({
