@@ -3,7 +3,7 @@ const INPUT_GROWTH_RULE = 'textarea { field-sizing: content; }';
 
 /** Reanimated hides an entering view for one frame, and a browser cannot focus a hidden input. */
 const DIALOG_FOCUS_RULE = `
-  [style*="visibility: hidden"]:is([role="dialog"], :has(> [role="dialog"])) {
+  [style*="visibility: hidden"]:has([role="dialog"]) {
     visibility: visible !important;
     opacity: 0;
   }`;
