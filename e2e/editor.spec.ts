@@ -200,3 +200,28 @@ test('a picker with nothing to choose focuses its search field', async ({ app, e
 
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
+
+test('search finds an entry by an added alias', async ({ app, editor, page }) => {
+  await app.launchInWorld(buildWorld());
+  await editor.startEntry('Character', '山田 太郎');
+  await editor.getButton('Add name').tap();
+  await editor.getInput('Nickname or title').fill('やまだ たろう');
+  await editor.save();
+  await editor.getButton('Back').tap();
+
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await page.getByRole('searchbox').fill('タロウ');
+
+  await expect(page.getByText('Also called: やまだ たろう')).toBeVisible();
+});
+
+test('saved notes are displayed without their markup', async ({ app, editor, page }) => {
+  await app.launchInWorld(buildWorld());
+  await editor.startEntry('Character', 'Maren Voss');
+  await editor.getInput('Notes').fill('# Early life\n> Born **at sea**');
+
+  await editor.save();
+
+  await expect(page.getByRole('heading', { name: 'Early life', exact: true })).toBeVisible();
+  await expect(page.getByText('Born at sea', { exact: true })).toBeVisible();
+});

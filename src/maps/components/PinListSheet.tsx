@@ -14,6 +14,7 @@ import { PageBlock } from '../../shared/layout/PageBlock';
 import { VirtualList } from '../../shared/layout/VirtualList';
 import { Sheet } from '../../shared/overlay/Sheet';
 import { useCurrentOverlay } from '../../shared/overlay/useOverlay';
+import { useWorld } from '../../shared/state/useWorld';
 import { searchPinnedEntries, type PinnedEntry } from '../utils/pinnedEntries';
 import { describePinPosition } from '../utils/pinPositions';
 import { PinnedEntryCaption } from './PinnedEntryCaption';
@@ -25,6 +26,7 @@ interface PinListSheetProps {
 
 /** Every pin of a map, for finding one without panning or zooming. */
 export function PinListSheet({ pinnedEntries, onSelect }: PinListSheetProps): ReactElement {
+  const world = useWorld();
   const { close } = useCurrentOverlay();
   const [query, setQuery] = useState('');
   const closeButton = <Button label="Close" onPress={close} />;
@@ -46,7 +48,7 @@ export function PinListSheet({ pinnedEntries, onSelect }: PinListSheetProps): Re
         <SearchField placeholder="Search pins" value={query} onChangeText={setQuery} />
       </PageBlock>
       <VirtualList
-        data={searchPinnedEntries(pinnedEntries, query)}
+        data={searchPinnedEntries(world, pinnedEntries, query)}
         keyExtractor={({ pin }) => pin.id}
         scrollResetKey={query}
         renderItem={({ item }) => (

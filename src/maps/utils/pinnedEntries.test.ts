@@ -1,4 +1,4 @@
-import { buildCharacter, buildLocation } from '../../../dev/testing/builders';
+import { buildCharacter, buildLocation, buildWorld } from '../../../dev/testing/builders';
 import { buildPinnedEntry } from '../../../dev/testing/pinBuilders';
 import { filterPinsByYear, searchPinnedEntries } from './pinnedEntries';
 
@@ -25,7 +25,7 @@ describe('filterPinsByYear', () => {
 
 describe('searchPinnedEntries', () => {
   it('orders all pins by name for a blank query', () => {
-    expect(searchPinnedEntries([LOCATION_PIN, CHARACTER_PIN], '')).toEqual([
+    expect(searchPinnedEntries(buildWorld(), [LOCATION_PIN, CHARACTER_PIN], '')).toEqual([
       CHARACTER_PIN,
       LOCATION_PIN,
     ]);
@@ -34,7 +34,11 @@ describe('searchPinnedEntries', () => {
   it('returns every pin of a matching entry', () => {
     const secondPin = buildPinnedEntry(9, 9, CHARACTER_PIN.entry);
 
-    const matches = searchPinnedEntries([CHARACTER_PIN, LOCATION_PIN, secondPin], 'eowyn');
+    const matches = searchPinnedEntries(
+      buildWorld(),
+      [CHARACTER_PIN, LOCATION_PIN, secondPin],
+      'eowyn',
+    );
 
     expect(matches).toEqual([CHARACTER_PIN, secondPin]);
   });

@@ -48,9 +48,10 @@ const indexByEntry = memoizeByReference((pinnedEntries: readonly PinnedEntry[]) 
 
 /** Returns the pins whose entries match `query`, in the order of `searchEntries`. */
 export function searchPinnedEntries(
+  world: World,
   pinnedEntries: readonly PinnedEntry[],
   query: string,
 ): PinnedEntry[] {
   const { pinsByEntry, entries } = indexByEntry(pinnedEntries);
-  return searchEntries(entries, query).flatMap((entry) => pinsByEntry.get(entry) ?? []);
+  return searchEntries(entries, query, world).flatMap((entry) => pinsByEntry.get(entry) ?? []);
 }
