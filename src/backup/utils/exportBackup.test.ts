@@ -67,6 +67,15 @@ describe('exportBackup', () => {
     expect(missingImageCount).toBe(1);
   });
 
+  it('is not blocked by image files that cannot be opened', async () => {
+    const services = createServicesWithImages();
+    services.documentFiles.openForReading = () => Promise.reject(new Error('EIO'));
+
+    const { missingImageCount } = await exportBackup(services, BACKUP_WORLD);
+
+    expect(missingImageCount).toBe(2);
+  });
+
   it.each([
     ['empty', new Uint8Array()],
     ['too wide', createPngImage({ width: 4097, height: 1 })],

@@ -2,7 +2,6 @@ import { listLiveImagePaths } from '../../domain/imagePaths';
 import { MAX_MAP_IMAGE_SIDE } from '../../domain/limits';
 import { createYieldPoint, type TaskControl } from '../../domain/longTask';
 import type { World } from '../../domain/schemas/worldSchemas';
-import type { FileStore } from '../../services/fileStore';
 import type { Services } from '../../services/services';
 import type { ExportedFile } from '../../storage/archive/exportedFile';
 import { selectArchiveImages } from '../../storage/archive/selectArchiveImages';
@@ -16,11 +15,15 @@ import { countExportedRecords, serializeBackupData } from './serializeBackupData
 /** For progress: a typical image has about as many bytes as this many records. */
 const RECORDS_PER_IMAGE = 500;
 
-/** Returns the file size, or null if the image is missing or an import would refuse it. */
-async function getExportableSize(files: FileStore, imagePath: string): Promise<number | null> {
+/** Returns the file size, or null if the image is missing or unreadable, or an import would refuse it. */
+async function getExportableSize(
+  { documentFiles: files, logError }: Services,
+  imagePath: string,
+): Promise<number | null> {
   const fileSize = await files.getSize(imagePath);
-  const imageSize = fileSize === null ? null : await readImageSize(files, imagePath);
-  if (imageSize === null || Math.max(imageSize.width, imageSize.height) > MAX_MAP_IMAGE_SIDE) {
+  const imageSize =
+    fileSize === null ? null : await readImageSize(files, imagePath).catch(logError);
+  if (!imageSize || Math.max(imageSize.width, imageSize.height) > MAX_MAP_IMAGE_SIDE) {
     return null;
   }
   return fileSize;
@@ -39,7 +42,7 @@ export async function exportBackup(
   const imagePaths = await selectArchiveImages(
     cacheFiles,
     referencedPaths,
-    (imagePath) => getExportableSize(documentFiles, imagePath),
+    (imagePath) => getExportableSize(services, imagePath),
     yieldPoint,
   );
 
