@@ -24,13 +24,9 @@ export function GeneratedCover({ worldId, initial }: GeneratedCoverProps): React
   const gradient = getCoverGradient(worldId);
   const [darkestColor] = gradient;
   return (
-    <LinearGradient
-      aria-hidden
-      colors={gradient}
-      style={tw`flex-1 items-center justify-center pb-10`}
-    >
+    <LinearGradient aria-hidden colors={gradient} style={tw`flex-1 items-center justify-center`}>
       {initial !== null && (
-        <View style={tw`rounded-full bg-on-image/15 p-2.5`}>
+        <View style={tw`mb-10 rounded-full bg-on-image/15 p-2.5`}>
           <View style={tw`size-16 items-center justify-center rounded-full bg-on-image/90`}>
             <Text
               allowFontScaling={false}
@@ -41,7 +37,7 @@ export function GeneratedCover({ worldId, initial }: GeneratedCoverProps): React
           </View>
         </View>
       )}
-      <View style={tw`absolute inset-x-0 bottom-0 top-1/2`}>
+      <View style={tw`absolute inset-x-0 bottom-0 h-1/2`}>
         <Svg width="100%" height="100%" viewBox="0 0 400 100" preserveAspectRatio="none">
           {RIDGE_PATHS.map((path) => (
             <Path key={path} d={path} fill={darkestColor} fillOpacity={0.5} />
