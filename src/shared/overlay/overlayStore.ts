@@ -27,9 +27,13 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     showOverlay(element) {
       Keyboard.dismiss();
       const id = (lastOverlayId += 1);
-      const close = (): void =>
+      const trigger = lastPressedControl;
+      const close = (): void => {
+        // A menu item unmounts with its sheet, so the overlay that it opens inherits `trigger`.
+        lastPressedControl = trigger;
         set(({ overlays }) => ({ overlays: overlays.filter((overlay) => overlay.id !== id) }));
-      const overlay = { id, element, trigger: lastPressedControl, close };
+      };
+      const overlay = { id, element, trigger, close };
       set(({ overlays }) => ({ overlays: [...overlays, overlay] }));
       return close;
     },
