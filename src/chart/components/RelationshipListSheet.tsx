@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { formatCount, formatNumber } from '../../domain/text';
 import { Button } from '../../shared/components/Button';
+import { NoMatches } from '../../shared/entries/NoMatches';
 import { SearchField } from '../../shared/forms/SearchField';
 import { PageBlock } from '../../shared/layout/PageBlock';
 import { VirtualList } from '../../shared/layout/VirtualList';
@@ -40,11 +41,13 @@ export function RelationshipListSheet({ filter }: { filter: ChartFilter }): Reac
         keyExtractor={({ relationship }) => relationship.id}
         renderItem={({ item }) => <RelationshipCard {...item} />}
         ListEmptyComponent={
-          <Text style={tw`type-secondary px-4 py-6 text-center`}>
-            {totalCount === 0
-              ? 'No relationships yet. Close this list and tap + to add the first.'
-              : 'Nothing matches. Try other words, or clear the chart’s filters.'}
-          </Text>
+          totalCount === 0 ? (
+            <Text style={tw`type-secondary px-4 py-6 text-center`}>
+              No relationships yet. Close this list and tap + to add the first.
+            </Text>
+          ) : (
+            <NoMatches message="Try other words, or clear the chart’s filters." />
+          )
         }
       />
     </Sheet>

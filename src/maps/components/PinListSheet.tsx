@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
@@ -9,6 +8,7 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { ListRow } from '../../shared/components/ListRow';
 import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
+import { NoMatches } from '../../shared/entries/NoMatches';
 import { SearchField } from '../../shared/forms/SearchField';
 import { PageBlock } from '../../shared/layout/PageBlock';
 import { VirtualList } from '../../shared/layout/VirtualList';
@@ -70,13 +70,7 @@ export function PinListSheet({ pinnedEntries, onSelect }: PinListSheetProps): Re
             />
           </CardList>
         )}
-        ListEmptyComponent={
-          <EmptyState
-            illustration={<IconBadge icon={SearchX} size={64} />}
-            title="No matching pins"
-            message="Try another name."
-          />
-        }
+        ListEmptyComponent={<NoMatches />}
       />
     </Sheet>
   );

@@ -16,6 +16,7 @@ import { useTheme } from '../theme/useTheme';
 import { CreateEntryButton } from './CreateEntryButton';
 import { EntryRow } from './EntryRow';
 import { EntryTypeSheet } from './EntryTypeSheet';
+import { NoMatches } from './NoMatches';
 import { useEntrySearch } from './useEntrySearch';
 import { useQuickCreate } from './useQuickCreate';
 
@@ -43,13 +44,6 @@ function listChoices<Type extends EntryType>(
   return entries.filter(
     (entry): entry is EntryByType[Type] => typeSet.has(entry.type) && !excludedIdSet.has(entry.id),
   );
-}
-
-function getEmptyMessage(query: string, canCreate: boolean): string {
-  if (query !== '') {
-    return 'No matches. Check the spelling, or try fewer words.';
-  }
-  return canCreate ? 'Nothing to choose yet. Type a name to create it.' : 'Nothing to choose yet.';
 }
 
 export function EntryPickerSheet<Type extends EntryType>({
@@ -160,9 +154,13 @@ export function EntryPickerSheet<Type extends EntryType>({
           ListHeaderComponent={hasNameMatch ? null : createButton}
           ListFooterComponent={hasNameMatch ? createButton : null}
           ListEmptyComponent={
-            <Text style={tw`type-secondary px-4 py-6 text-center`}>
-              {getEmptyMessage(searchedQuery, canCreate)}
-            </Text>
+            searchedQuery === '' ? (
+              <Text style={tw`type-secondary px-4 py-6 text-center`}>
+                Nothing to choose yet.{canCreate && ' Type a name to create it.'}
+              </Text>
+            ) : (
+              <NoMatches />
+            )
           }
         />
       )}

@@ -1,13 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import FunnelX from 'lucide-react-native/icons/funnel-x';
 import { useRef, useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { describeMarker } from '../../domain/timeline/describeMarker';
 import type { TimelineRow } from '../../domain/timeline/timelineRows';
-import { Button } from '../../shared/components/Button';
-import { IconBadge } from '../../shared/components/IconBadge';
-import { EmptyPage } from '../../shared/layout/EmptyPage';
+import { TextButton } from '../../shared/components/TextButton';
+import { NoMatches } from '../../shared/entries/NoMatches';
 import { useWorld } from '../../shared/state/useWorld';
 import { useTheme } from '../../shared/theme/useTheme';
 import type { JumpTarget } from '../utils/jumpTargets';
@@ -54,13 +52,9 @@ export function WorldTimeline(): ReactElement {
           }
         />
       ) : (
-        <EmptyPage
-          illustration={<IconBadge icon={FunnelX} size={64} />}
-          title="Nothing matches"
-          message="No entry on the timeline fits these filters."
-        >
-          <Button label="Clear filters" onPress={() => changeFilter(EMPTY_FILTER)} />
-        </EmptyPage>
+        <NoMatches message="No entry on the timeline fits these filters.">
+          <TextButton label="Clear filters" onPress={() => changeFilter(EMPTY_FILTER)} />
+        </NoMatches>
       )}
     </>
   );
