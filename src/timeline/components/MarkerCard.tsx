@@ -6,6 +6,7 @@ import type { MarkerText } from '../../domain/timeline/describeMarker';
 import type { TimelineEntry } from '../../domain/timeline/markers';
 import { Touchable } from '../../shared/components/Touchable';
 import { EntryThumbnail } from '../../shared/entries/EntryThumbnail';
+import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useTheme } from '../../shared/theme/useTheme';
 
@@ -19,6 +20,7 @@ interface MarkerCardProps extends MarkerText {
 export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardProps): ReactElement {
   const { tw } = useTheme();
   const { push } = useAppNavigation();
+  const showsSummary = useIsWideScreen() && entry.summary !== '';
   return (
     <Touchable
       aria-label={joinDetails([entry.name, yearText, label, detail])}
@@ -38,6 +40,11 @@ export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardPr
           {detail !== '' && ` · ${detail}`}
         </Text>
       </View>
+      {showsSummary && (
+        <Text numberOfLines={2} style={tw`type-secondary flex-1 pr-1`}>
+          {entry.summary}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -11,7 +11,10 @@ interface TimelineBandProps {
 
 /** The full-width heading of an era, or of the undated entries. */
 export function TimelineBand({ title, detail, isMuted = false }: TimelineBandProps): ReactElement {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
+  // The foreground of a dark theme is too bright for an area of this size.
+  const fillClasses = colors.isDark ? 'bg-outline' : 'border-foreground bg-foreground';
+  const textClass = colors.isDark ? 'text-foreground' : 'text-card';
   return (
     <View
       accessible
@@ -19,11 +22,11 @@ export function TimelineBand({ title, detail, isMuted = false }: TimelineBandPro
       aria-label={`${title}, ${detail}`}
       style={tw.style(
         'surface flex-row flex-wrap items-center justify-between gap-x-3 rounded-control px-3 py-1.5',
-        isMuted ? 'border-dashed bg-page' : 'border-solid border-foreground bg-foreground',
+        isMuted ? 'border-dashed bg-page' : `border-solid ${fillClasses}`,
       )}
     >
-      <Text style={tw.style('type-label max-w-full', !isMuted && 'text-card')}>{title}</Text>
-      <Text style={tw.style('type-caption', !isMuted && 'text-card')}>{detail}</Text>
+      <Text style={tw.style('type-label max-w-full', !isMuted && textClass)}>{title}</Text>
+      <Text style={tw.style('type-caption', !isMuted && textClass)}>{detail}</Text>
     </View>
   );
 }
