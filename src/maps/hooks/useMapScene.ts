@@ -16,6 +16,9 @@ import {
 } from '../utils/mapCamera';
 import { filterPinsByYear, listPinnedEntries, type PinnedEntry } from '../utils/pinnedEntries';
 
+/** A tall card reaches the centre of the view, so a selected pin is shown this far above it. */
+const CARD_CLEARANCE = 64;
+
 export interface MapScene {
   viewport: ViewportController;
   contentBounds: Rect;
@@ -25,9 +28,9 @@ export interface MapScene {
   pinnedEntries: PinnedEntry[];
   /** The pins of `year`, grouped for the current scale. */
   clusters: PinCluster[];
-  /** Centres the content point `point` if it is off screen or where a card can cover it. */
+  /** Pans to the content point `point` if it is off screen or where a card can cover it. */
   revealPoint: (point: Point) => void;
-  /** Centres the content point `point` and zooms in on it. */
+  /** Pans to the content point `point` and zooms in on it. */
   focusPoint: (point: Point) => void;
 }
 
@@ -48,15 +51,20 @@ export function useMapScene(map: WorldMap, selectedPinId: string | null): MapSce
     ? clusterPins(filterPinsByYear(pinnedEntries, year, selectedPinId), scale)
     : [];
 
+  function showAboveCard(point: Point, minScale = 0): void {
+    const targetScale = Math.max(camera.get().scale, minScale);
+    centerOn({ x: point.x, y: point.y + CARD_CLEARANCE / targetScale }, targetScale);
+  }
+
   function revealPoint(point: Point): void {
     const screenPoint = toScreenPoint(camera.get(), point);
     if (limits && !containsPoint(getUncoveredRect(limits.frame), screenPoint)) {
-      centerOn(point);
+      showAboveCard(point);
     }
   }
 
   function focusPoint(point: Point): void {
-    centerOn(point, (limits?.fitScale ?? 0) * FOCUSED_PIN_ZOOM);
+    showAboveCard(point, (limits?.fitScale ?? 0) * FOCUSED_PIN_ZOOM);
   }
 
   return { viewport, contentBounds, year, pinnedEntries, clusters, revealPoint, focusPoint };
