@@ -37,11 +37,11 @@ export function MatchCard({
             {entry.name}
           </Text>
           {entryDetails !== '' && (
-            <Text numberOfLines={1} style={tw`type-caption`}>
+            <Text numberOfLines={2} style={tw`type-caption`}>
               <Text style={tw`font-bold`}>In your world:</Text> {entryDetails}
             </Text>
           )}
-          <Text numberOfLines={1} style={tw`type-caption`}>
+          <Text numberOfLines={2} style={tw`type-caption`}>
             <Text style={tw`font-bold`}>Row {row.rowNumber}:</Text>{' '}
             {summarizeCells(row.cells.filter((text) => text !== entry.name)) || 'only the name'}
           </Text>

@@ -5,7 +5,7 @@ import { Text, View } from 'react-native';
 import { ENTRY_TYPE_DEFINITIONS } from '../../domain/entryTypes';
 import { Touchable } from '../../shared/components/Touchable';
 import { ColumnGrid } from '../../shared/layout/ColumnGrid';
-import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
+import { useTileColumnCount } from '../../shared/layout/useTileColumnCount';
 import { useTheme } from '../../shared/theme/useTheme';
 import { ROW_TYPES, type RowType } from '../mapping/columnTargets';
 import { getRowTypeAccent, ROW_TYPE_ICONS } from '../utils/importAppearance';
@@ -21,10 +21,10 @@ function getRowTypeLabel(rowType: RowType): string {
 
 export function RowTypePicker({ value, onChange }: RowTypePickerProps): ReactElement {
   const { tw, accents } = useTheme();
-  const isWideScreen = useIsWideScreen();
+  const columnCount = useTileColumnCount();
   return (
     <View role="radiogroup" aria-label="What the rows are">
-      <ColumnGrid columnCount={isWideScreen ? 3 : 2} canCellsGrow>
+      <ColumnGrid columnCount={columnCount} canCellsGrow>
         {ROW_TYPES.map((rowType) => {
           const isSelected = rowType === value;
           const accent = getRowTypeAccent(rowType);

@@ -24,7 +24,7 @@ export function SnapshotDetails({ snapshot, isNewest }: SnapshotDetailsProps): R
         <IconBadge icon={Clock} tone={isNewest ? 'primary' : 'neutral'} />
         <View style={tw`flex-1`}>
           <Text style={tw`type-name`}>{formatSnapshotTime(createdAt, now)}</Text>
-          <Text numberOfLines={1} style={tw`type-caption`}>
+          <Text numberOfLines={2} style={tw`type-caption`}>
             {isNewest ? `Newest · ${world.name}` : world.name}
           </Text>
         </View>

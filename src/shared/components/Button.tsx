@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
 
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 import { IsInButtonRowContext } from './ButtonRow';
 import { Touchable } from './Touchable';
@@ -17,6 +18,7 @@ interface ButtonProps {
   label: string;
   /** Replaces `label` as the accessible name. */
   accessibleName?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: LucideIcon;
   /** A view has at most one primary button. */
   variant?: keyof typeof VARIANTS;
@@ -35,6 +37,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const { tw, colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isInRow = useContext(IsInButtonRowContext);
   const { classes, colorName } = VARIANTS[variant];
   const color = colors[colorName];
@@ -52,7 +55,7 @@ export function Button({
       )}
     >
       <View style={tw.style('flex-row items-center justify-center gap-2', isBusy && 'opacity-0')}>
-        {Icon && <Icon size={20} color={color} />}
+        {Icon && !isLargeText && <Icon size={20} color={color} />}
         <Text style={[tw`type-button shrink text-center`, { color }]}>{label}</Text>
       </View>
       {isBusy && <ActivityIndicator aria-hidden color={color} style={tw`absolute inset-0`} />}

@@ -34,7 +34,10 @@ export function ListRow({
     <>
       {leading}
       <View style={tw`flex-1`}>
-        <Text numberOfLines={2} style={tw.style('type-name', isDestructive && 'text-danger')}>
+        <Text
+          numberOfLines={2}
+          style={tw.style('type-name text-left', isDestructive && 'text-danger')}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && <Text style={tw`type-caption`}>{subtitle}</Text>}

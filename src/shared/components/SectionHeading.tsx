@@ -15,7 +15,7 @@ export function SectionHeading({ icon: Icon, title, action }: SectionHeadingProp
   const { tw, colors } = useTheme();
   return (
     <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
-      <View style={tw`min-h-11 max-w-full flex-row items-center gap-2`}>
+      <View style={tw`min-h-11 max-w-full flex-row items-center gap-2 py-1`}>
         <Icon size={19} color={colors.secondaryText} />
         <Text role="heading" style={tw`type-heading shrink`}>
           {title}

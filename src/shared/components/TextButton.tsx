@@ -31,7 +31,7 @@ export function TextButton({
       aria-label={accessibleName ?? label}
       onPress={onPress}
       style={tw.style(
-        'min-h-11 min-w-11 max-w-full flex-row items-center gap-1',
+        'min-h-11 min-w-11 max-w-full flex-row items-center gap-1 py-1.5',
         isTrailing ? 'justify-end' : 'justify-center',
       )}
     >

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../components/IconButton';
+import { COMPACT_FONT_SCALE_LIMIT } from '../layout/fontScaleLimits';
 import { useTheme } from '../theme/useTheme';
 import type { BareInputProps } from './BareInput';
 import { FramedInput } from './FramedInput';
@@ -25,6 +26,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
       aria-label={placeholder}
       autoCorrect={false}
       returnKeyType="search"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       leading={
         <View style={tw`pl-4 pr-1`}>
           <Search size={19} color={colors.secondaryText} />

@@ -4,6 +4,7 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '../components/ButtonRow';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 import { OVERLAY_DURATION_MS } from './OverlayBackdrop';
 import { OverlayFrame } from './OverlayFrame';
@@ -14,7 +15,7 @@ import { useCurrentOverlay } from './useOverlay';
 interface DialogProps {
   title: string;
   message?: string;
-  /** An `IconBadge` above the title. */
+  /** An `IconBadge` above the title. Omitted with large text, which needs the height. */
   badge?: ReactNode;
   /** Buttons, which stay visible while the content scrolls. */
   actions: ReactNode;
@@ -32,6 +33,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { close } = useCurrentOverlay();
   const dismiss = onDismiss ?? close;
@@ -53,7 +55,7 @@ export function Dialog({
         ]}
       >
         <OverlayScrollView contentStyle={tw`gap-3 px-5.5 pb-1 pt-5.5`}>
-          {badge && <View style={tw`items-center`}>{badge}</View>}
+          {badge && !isLargeText && <View style={tw`items-center`}>{badge}</View>}
           <OverlayTitle title={title} />
           {message !== undefined && (
             <Text style={tw`type-secondary text-center text-[15px] leading-[21px]`}>{message}</Text>

@@ -7,6 +7,7 @@ import { AccentCard } from '../../shared/components/AccentCard';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { Touchable } from '../../shared/components/Touchable';
 import type { AccentName } from '../../shared/theme/palette';
+import { useIsLargeText } from '../../shared/layout/useIsLargeText';
 import { useTheme } from '../../shared/theme/useTheme';
 
 /** Below this window width, the longest label does not fit beside a full-size badge. */
@@ -23,6 +24,7 @@ interface CountTileProps {
 export function CountTile({ label, count, icon, accent, onPress }: CountTileProps): ReactElement {
   const { tw } = useTheme();
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isLargeText = useIsLargeText();
   return (
     <Touchable aria-label={`${label}: ${formatNumber(count)}`} onPress={onPress}>
       <AccentCard accent={accent}>
@@ -33,7 +35,11 @@ export function CountTile({ label, count, icon, accent, onPress }: CountTileProp
           )}
         >
           <IconBadge icon={icon} tone={accent} size={isCompact ? 32 : 40} />
-          <View style={tw`shrink`}>
+          <View
+            style={tw.style(
+              isLargeText ? 'flex-1 flex-row flex-wrap items-center gap-x-3' : 'shrink',
+            )}
+          >
             <Text style={tw.style(`type-title text-[22px] leading-[25px] text-${accent}-title`)}>
               {formatNumber(count)}
             </Text>

@@ -5,7 +5,7 @@ import { ENTRY_TYPE_DEFINITIONS, ENTRY_TYPES } from '../../domain/entryTypes';
 import { countEntries } from '../../domain/queries/entryQueries';
 import { ENTRY_ICONS } from '../../shared/entries/entryIcons';
 import { ColumnGrid } from '../../shared/layout/ColumnGrid';
-import { useIsWideScreen } from '../../shared/layout/useIsWideScreen';
+import { useTileColumnCount } from '../../shared/layout/useTileColumnCount';
 import { useAppNavigation } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
 import { CountTile } from './CountTile';
@@ -13,10 +13,10 @@ import { CountTile } from './CountTile';
 export function CountTiles(): ReactElement {
   const world = useWorld();
   const navigation = useAppNavigation();
-  const isWideScreen = useIsWideScreen();
+  const columnCount = useTileColumnCount();
   const entryCounts = countEntries(world);
   return (
-    <ColumnGrid columnCount={isWideScreen ? 3 : 2} canCellsGrow>
+    <ColumnGrid columnCount={columnCount} canCellsGrow>
       {ENTRY_TYPES.map((type) => (
         <CountTile
           key={type}
