@@ -57,12 +57,19 @@ test('relationship list', async ({ app, page, captureScreen }) => {
   await expect(chart.sheet.getByRole('button', { name: /^father of/ }).first()).toBeVisible();
   await captureScreen('relationship-list');
 
+  await chart.sheet.getByRole('searchbox').fill('Zephyr');
+  await expect(page.getByRole('heading', { name: 'No matches' })).toBeVisible();
+  await captureScreen('relationship-list-no-matches');
+
   await chart.sheet.getByRole('searchbox').fill('loves');
   await chart.sheet.getByRole('button', { name: /^loves/ }).tap();
   await chart.sheet.getByRole('textbox', { name: 'Label' }).fill('Rivals');
   await chart.getButton('Save').tap();
   await expect(chart.sheet.getByRole('alert')).toBeVisible();
   await captureScreen('relationship-edit-error');
+
+  await chart.getButton('Delete relationship').tap();
+  await captureScreen('relationship-delete');
 });
 
 test('chart with the longest text', async ({ app, page, touch, captureScreen }) => {

@@ -40,6 +40,10 @@ test('character editor', async ({ app, page, captureScreen }) => {
     .tap();
   await captureScreen('editor-field-order');
   await editor.getButton('Cancel').tap();
+  await editor.getButton('Remove Eye colour').tap();
+  await expect(page.getByRole('dialog', { name: 'Remove this field?' })).toBeVisible();
+  await captureScreen('editor-remove-field');
+  await editor.getButton('Cancel').tap();
 
   await editor.getInput('Notes').fill('Raised above a chandler’s shop, she joined the ');
   await page.keyboard.type('@la');
@@ -57,6 +61,9 @@ test('character editor', async ({ app, page, captureScreen }) => {
   await app.restart();
   await expect(page.getByText('Unsaved draft')).toBeVisible();
   await captureScreen('editor-draft-offer');
+  await editor.getButton('Discard draft of Maren Voss').tap();
+  await captureScreen('editor-draft-discard');
+  await page.getByRole('dialog').getByRole('button').first().tap();
   await editor.getButton('Continue editing Maren Voss').tap();
   await expect(page.getByText('Your draft is back')).toBeVisible();
   await captureScreen('editor-draft-restored');
@@ -79,6 +86,8 @@ test('new entries', async ({ app, page, captureScreen }) => {
   await expect(editor.getButton('The Meres')).toBeVisible();
   await captureScreen('editor-map-picker');
   await editor.getButton('The Meres').tap();
+  await editor.getButton('Save and add another').scrollIntoViewIfNeeded();
+  await captureScreen('editor-new-end');
   await app.setConditions({ writeDelayMs: 60_000 });
   await editor.getButton('Save').tap();
   await captureScreen('editor-saving');
@@ -94,6 +103,10 @@ test('event editor', async ({ app, page, captureScreen }) => {
   await new EditorPage(page).editEntry('Events', 'Siege of Highmere');
   await scrollToHeading(page, 'When');
   await captureScreen('editor-event');
+
+  await page.getByRole('button', { name: 'Add link' }).tap();
+  await page.getByRole('checkbox', { name: /^Brother Oum/ }).tap();
+  await captureScreen('entry-picker-multiple');
 });
 
 test('editor at its limits', async ({ app, page, captureScreen }) => {
@@ -127,6 +140,11 @@ test('editor at its limits', async ({ app, page, captureScreen }) => {
   await captureScreen('editor-members-all');
   await editor.getButton(/^Warden 1 /).tap();
   await captureScreen('editor-membership');
+
+  await editor.getInput('Join year').fill('98');
+  await editor.getButton('Done').tap();
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen('editor-membership-warning');
 });
 
 test('tags and field templates', async ({ app, page, captureScreen }) => {
@@ -151,4 +169,7 @@ test('tags and field templates', async ({ app, page, captureScreen }) => {
     .first()
     .tap();
   await captureScreen('tags-rename');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await page.getByRole('button', { name: 'Remove north' }).tap();
+  await captureScreen('tags-remove');
 });

@@ -73,6 +73,10 @@ test('sample maps', async ({ app, page, touch, captureScreen }) => {
   await mapPage.getButton('List pins').tap();
   await captureScreen('map-pin-list');
 
+  await page.getByRole('searchbox').fill('Zephyr');
+  await expect(page.getByRole('heading', { name: 'No matches' })).toBeVisible();
+  await captureScreen('map-pin-list-no-matches');
+
   await page.getByRole('searchbox').fill('The Meres');
   await mapPage.getButton(/^The Meres,/).tap();
   await captureScreen('map-location-card');
@@ -82,6 +86,11 @@ test('sample maps', async ({ app, page, touch, captureScreen }) => {
 
   await mapPage.getButton('Replace image').tap();
   await captureScreen('map-replace-warning');
+
+  await mapPage.getButton('Cancel').tap();
+  await mapPage.getButton('Map actions').tap();
+  await mapPage.getButton('Delete map').tap();
+  await captureScreen('map-delete');
 });
 
 test('crowded map', async ({ app, page, touch, captureScreen }) => {
