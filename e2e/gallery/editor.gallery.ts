@@ -63,7 +63,7 @@ test('character editor', async ({ app, page, captureScreen }) => {
   await captureScreen('editor-draft-offer');
   await editor.getButton('Discard draft of Maren Voss').tap();
   await captureScreen('editor-draft-discard');
-  await page.getByRole('dialog').getByRole('button').first().tap();
+  await editor.getButton('Keep it').tap();
   await editor.getButton('Continue editing Maren Voss').tap();
   await expect(page.getByText('Your draft is back')).toBeVisible();
   await captureScreen('editor-draft-restored');
