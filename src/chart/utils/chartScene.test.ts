@@ -8,7 +8,7 @@ import {
   CLEO,
 } from '../../../dev/testing/chartWorlds';
 import { loadSampleWorld } from '../../../dev/testing/loadSampleWorld';
-import { buildChartScene, getSceneRect } from './chartScene';
+import { getSceneRect } from './chartScene';
 
 const LARGE_WORLD = buildRandomChartWorld(1_000, 3_000);
 const RIVALS = buildRelationship(ADA, BRAM);
