@@ -31,6 +31,7 @@ export function useSearchFocus(): SearchFocus {
   useEffect(
     () =>
       navigation.addListener('tabPress', () => {
+        isReturningRef.current = false;
         if (navigation.isFocused()) {
           inputRef.current?.focus();
         }

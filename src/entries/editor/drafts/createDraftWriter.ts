@@ -12,6 +12,7 @@ interface DraftWriterOptions {
   /** The values of a form without unsaved changes. */
   storedValues: FormValues;
   getValues: () => FormValues;
+  onWritten: () => void;
   onError: (error: unknown) => void;
 }
 
@@ -37,6 +38,7 @@ export function createDraftWriter({
   subject: { type, entryId },
   storedValues,
   getValues,
+  onWritten,
   onError,
 }: DraftWriterOptions): DraftWriter {
   let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -62,7 +64,7 @@ export function createDraftWriter({
     await drafts.saveDraft({ worldId, entryId, values, imagePaths });
   }
 
-  const write = (): Promise<void> => writeDraft(false).catch(onError);
+  const write = (): Promise<void> => writeDraft(false).then(onWritten, onError);
 
   return {
     scheduleWrite() {
@@ -74,7 +76,7 @@ export function createDraftWriter({
       }
     },
     write,
-    writeAwaitingImage: () => writeDraft(true).catch(onError),
+    writeAwaitingImage: () => writeDraft(true).then(onWritten, onError),
     async close() {
       if (hasWritten || timeout !== undefined) {
         await write();

@@ -14,18 +14,21 @@ let services: FakeServices;
 let drafts: DraftStore;
 let writer: DraftWriter;
 let formValues: FormValues;
+let writeCount: number;
 
 beforeEach(() => {
   jest.useFakeTimers();
   services = createFakeServices();
   drafts = createDraftStore(services);
   formValues = storedValues;
+  writeCount = 0;
   writer = createDraftWriter({
     drafts,
     worldId: world.id,
     subject,
     storedValues,
     getValues: () => formValues,
+    onWritten: () => (writeCount += 1),
     onError: services.logError,
   });
 });
@@ -101,6 +104,17 @@ describe('createDraftWriter', () => {
     await writer.flush();
 
     expect(services.loggedErrors).toHaveLength(1);
+  });
+
+  it('calls onWritten only for a write that succeeds', async () => {
+    typeNotes('Raised');
+    await writer.flush();
+    services.documentFiles.rejectWrites();
+    typeNotes('Raised above');
+
+    await writer.flush();
+
+    expect(writeCount).toBe(1);
   });
 });
 

@@ -28,6 +28,7 @@ export function useDraftWriter(
       subject,
       storedValues,
       getValues,
+      onWritten: () => setHasWriteFailed(false),
       onError(error) {
         logError(error);
         setHasWriteFailed(true);
