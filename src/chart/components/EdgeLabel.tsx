@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ChartEdge } from '../../domain/chart/chartGeometry';
 import { LABEL_HEIGHT, LABEL_PADDING } from '../../domain/chart/chartMetrics';
@@ -24,8 +24,7 @@ interface EdgeLabelProps extends Point {
   onActivate?: (relationship: Relationship) => void;
 }
 
-/** Memoised, so that a pan renders only the labels that enter the window. */
-export const EdgeLabel = memo(function EdgeLabel({
+export function EdgeLabel({
   edge,
   x,
   y,
@@ -50,4 +49,4 @@ export const EdgeLabel = memo(function EdgeLabel({
       style={[tw`bg-card`, { borderWidth: BORDER_WIDTH, borderColor: getEdgeColor(edge, year) }]}
     />
   );
-});
+}

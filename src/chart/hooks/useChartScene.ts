@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
-import { buildChartGeometry, type ChartGraph } from '../../domain/chart/chartGeometry';
+import type { ChartGraph } from '../../domain/chart/chartGeometry';
 import { MAX_FITTED_TEXT_SCALE } from '../../domain/chart/chartMetrics';
 import type { ChartPositions } from '../../domain/chart/chartPositions';
 import type { RenderWindow } from '../../shared/viewport/renderWindow';
 import { buildChartScene, getSceneRect, getTextScale, type ChartScene } from '../utils/chartScene';
+import { buildSceneSource } from '../utils/sceneSource';
 
 /** Returns null until the viewport has a size. */
 export function useChartScene(
@@ -17,13 +18,13 @@ export function useChartScene(
   const textScale = scale === null ? null : Math.min(getTextScale(scale), MAX_FITTED_TEXT_SCALE);
 
   // The dependencies are explicit because neither result may be rebuilt for each `renderWindow`.
-  const geometry = useMemo(
-    () => (textScale === null ? null : buildChartGeometry(graph, positions, textScale)),
+  const source = useMemo(
+    () => (textScale === null ? null : buildSceneSource(graph, positions, textScale)),
     [graph, positions, textScale],
   );
-  const rect = geometry && renderWindow && getSceneRect(geometry.bounds, renderWindow.contentRect);
+  const rect = source && renderWindow && getSceneRect(source.bounds, renderWindow.contentRect);
   return useMemo(
-    () => (geometry && rect && scale ? buildChartScene(geometry, rect, scale, year) : null),
-    [geometry, rect, scale, year],
+    () => (source && rect && scale ? buildChartScene(source, rect, scale, year) : null),
+    [source, rect, scale, year],
   );
 }

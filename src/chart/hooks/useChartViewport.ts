@@ -1,11 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-import { measureChart } from '../../domain/chart/chartGeometry';
+import { measureChart, type ChartGraph } from '../../domain/chart/chartGeometry';
 import type { ChartPositions } from '../../domain/chart/chartPositions';
 import { usePreferences } from '../../shared/state/appContext';
-import { useWorld } from '../../shared/state/useWorld';
 import { useViewport, type ViewportController } from '../../shared/viewport/useViewport';
-import { filterChart, type ChartFilter } from '../utils/filterChart';
+import type { ChartFilter } from '../utils/filterChart';
 
 const MAX_SCALE = 2;
 const MAX_FIT_SCALE = 1.2;
@@ -15,17 +14,16 @@ const TIP_CLEARANCE = 90;
 
 /** The camera fits the chart again after a change of focus, tags or `layoutVersion`. */
 export function useChartViewport(
+  allYearsGraph: ChartGraph,
   positions: ChartPositions,
   { tags, focusCharacterId }: ChartFilter,
   layoutVersion: number,
 ): ViewportController {
-  const { characters, relationships } = useWorld();
   const { fontScale } = useWindowDimensions();
   const hasTip = usePreferences(({ dismissedTipIds }) => !dismissedTipIds.includes('chart'));
 
   // The bounds ignore the year, so that the camera stays still while the slider moves.
-  const graph = filterChart({ characters, relationships }, { year: null, tags, focusCharacterId });
-  const contentBounds = measureChart(graph, positions);
+  const contentBounds = measureChart(allYearsGraph, positions);
   return useViewport({
     contentBounds,
     maxScale: MAX_SCALE,

@@ -8,6 +8,8 @@ import {
   CLEO,
 } from '../../../dev/testing/chartWorlds';
 import { loadSampleWorld } from '../../../dev/testing/loadSampleWorld';
+import { buildChartGeometry, compareByLength } from '../../domain/chart/chartGeometry';
+import { resolveChartPositions } from '../../domain/chart/chartPositions';
 import { getSceneRect } from './chartScene';
 
 const LARGE_WORLD = buildRandomChartWorld(1_000, 3_000);
@@ -49,6 +51,14 @@ describe('buildChartScene', () => {
     );
 
     expect([...scene.namedNodes].map(({ character }) => character)).toContain(CLEO);
+  });
+
+  it('keeps the shortest edges when a large chart is zoomed out', () => {
+    const { edges } = buildChartGeometry(LARGE_WORLD, resolveChartPositions(LARGE_WORLD));
+
+    const scene = buildScene(LARGE_WORLD, 0.05);
+
+    expect(scene.edges).toEqual(edges.sort(compareByLength).slice(0, 1_200));
   });
 
   it('keeps an edge that crosses the window with both ends outside it', () => {

@@ -1,15 +1,11 @@
-import {
-  compareByLength,
-  type ChartEdge,
-  type ChartGeometry,
-  type ChartNode,
-} from '../../domain/chart/chartGeometry';
+import { buildChartEdges, type ChartEdge, type ChartNode } from '../../domain/chart/chartGeometry';
 import { getCenteredRect, MAX_FITTED_TEXT_SCALE } from '../../domain/chart/chartMetrics';
 import { getCurvePoint } from '../../domain/chart/edgeCurves';
 import { placeLabels, selectNamedNodes, type PlacedLabel } from '../../domain/chart/labelPlacement';
 import { containsPoint, getCenter, type Rect } from '../../domain/geometry';
 import { memoizeByReference } from '../../domain/memoize';
 import { cullEdges } from './cullEdges';
+import type { SceneSource } from './sceneSource';
 import { getBadgeRect } from './yearMarks';
 
 /** Below this camera scale, only the names and labels that have room are shown. */
@@ -69,31 +65,18 @@ export function getSceneRect(bounds: Rect, windowRect: Rect): Rect {
   return isSmaller ? chartRect : windowRect;
 }
 
-/** Sorts the best connected nodes and the shortest edges first. */
-const sortByPriority = memoizeByReference(({ nodes, edges }: ChartGeometry) => {
-  const degrees = new Map<ChartNode, number>();
-  for (const { source, target } of edges) {
-    degrees.set(source, (degrees.get(source) ?? 0) + 1);
-    degrees.set(target, (degrees.get(target) ?? 0) + 1);
-  }
-  return {
-    nodes: [...nodes].sort(
-      (first, second) => (degrees.get(second) ?? 0) - (degrees.get(first) ?? 0),
-    ),
-    edges: [...edges].sort(compareByLength),
-  };
-});
-
+/** Builds curves only for the relationships in `rect`, because a chart can have tens of thousands. */
 export function buildChartScene(
-  geometry: ChartGeometry,
+  source: SceneSource,
   rect: Rect,
   scale: number,
   year: number | null,
 ): ChartScene {
-  const sortedGeometry = sortByPriority(geometry);
+  const { nodesById } = source;
   const textScale = getTextScale(scale);
-  const visibleNodes = sortedGeometry.nodes.filter((node) => containsPoint(rect, node));
-  const edges = cullEdges(sortedGeometry.edges, rect);
+  const visibleNodes = [...nodesById.values()].filter((node) => containsPoint(rect, node));
+  const relationships = cullEdges(source.straightEdges, rect).map((edge) => edge.relationship);
+  const edges = buildChartEdges(relationships, nodesById, source.textScale);
   const isSparse = visibleNodes.length <= MAX_SPARSE_NODE_COUNT;
   const hasPortraits =
     isSparse || (scale >= MIN_PORTRAIT_SCALE && visibleNodes.length <= MAX_PORTRAIT_COUNT);

@@ -1,7 +1,6 @@
 import { getDistance, type Rect } from '../geometry';
 import { groupBy } from '../groupBy';
 import { getPairKey } from '../integrity/collectionRules';
-import { memoizeByReference } from '../memoize';
 import type { Relationship } from '../schemas/connectionSchemas';
 import type { Character } from '../schemas/entrySchemas';
 import type { World } from '../schemas/worldSchemas';
@@ -42,11 +41,11 @@ export function compareByLength(first: ChartEdge, second: ChartEdge): number {
 }
 
 /** Each group is sorted by id, so parallel edges keep their sides after a restart. */
-const groupByPair = memoizeByReference((relationships: readonly Relationship[]) =>
-  [...groupBy(relationships, getPairKey).values()].map((group) =>
+function groupByPair(relationships: readonly Relationship[]): Relationship[][] {
+  return [...groupBy(relationships, getPairKey).values()].map((group) =>
     group.sort((first, second) => compareText(first.id, second.id)),
-  ),
-);
+  );
+}
 
 function buildParallelEdges(
   relationships: readonly Relationship[],
@@ -67,13 +66,13 @@ function buildParallelEdges(
   });
 }
 
-/** Omits a character that is not in `positions`, and a relationship with an omitted end. */
-export function buildChartGeometry(
-  { characters, relationships }: ChartGraph,
+/** Returns the nodes by character id, in the order of `characters`. Omits one without a position. */
+export function buildChartNodes(
+  characters: readonly Character[],
   positions: ChartPositions,
-  textScale = 1,
-): ChartGeometry {
-  const nodesById = new Map<string | undefined, ChartNode>();
+  textScale: number,
+): Map<string, ChartNode> {
+  const nodesById = new Map<string, ChartNode>();
   for (const character of characters) {
     const position = positions.get(character.id);
     if (position) {
@@ -82,13 +81,31 @@ export function buildChartGeometry(
       nodesById.set(character.id, { character, x, y, nameSize });
     }
   }
-  const nodes = [...nodesById.values()];
-  const obstacles = nodes.length <= MAX_ROUTED_NODE_COUNT ? nodes : [];
-  const edges = groupByPair(relationships).flatMap((group) => {
-    const first = nodesById.get(group[0]?.sourceCharacterId);
-    const second = nodesById.get(group[0]?.targetCharacterId);
+  return nodesById;
+}
+
+/** Omits a relationship with an end that is not in `nodesById`. */
+export function buildChartEdges(
+  relationships: readonly Relationship[],
+  nodesById: ReadonlyMap<string, ChartNode>,
+  textScale: number,
+): ChartEdge[] {
+  const obstacles = nodesById.size <= MAX_ROUTED_NODE_COUNT ? [...nodesById.values()] : [];
+  return groupByPair(relationships).flatMap((group) => {
+    const first = group[0] && nodesById.get(group[0].sourceCharacterId);
+    const second = group[0] && nodesById.get(group[0].targetCharacterId);
     return first && second ? buildParallelEdges(group, [first, second], obstacles, textScale) : [];
   });
+}
+
+export function buildChartGeometry(
+  { characters, relationships }: ChartGraph,
+  positions: ChartPositions,
+  textScale = 1,
+): ChartGeometry {
+  const nodesById = buildChartNodes(characters, positions, textScale);
+  const nodes = [...nodesById.values()];
+  const edges = buildChartEdges(relationships, nodesById, textScale);
   const apexes = edges
     .filter(({ bend }) => bend !== 0)
     .map(({ curve }) => getCurvePoint(curve, 0.5));
@@ -96,8 +113,8 @@ export function buildChartGeometry(
 }
 
 /** Returns the bounds of the chart. Curves extend a large chart too little to be worth computing. */
-export function measureChart(graph: ChartGraph, positions: ChartPositions): Rect {
+export function measureChart(graph: ChartGraph, positions: ChartPositions, textScale = 1): Rect {
   return graph.characters.length <= MAX_ROUTED_NODE_COUNT
-    ? buildChartGeometry(graph, positions).bounds
+    ? buildChartGeometry(graph, positions, textScale).bounds
     : getChartBounds(graph.characters.flatMap(({ id }) => positions.get(id) ?? []));
 }
