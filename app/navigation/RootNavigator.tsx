@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BackupScreen } from '../../src/backup/screens/BackupScreen';
 import { ContinuityScreen } from '../../src/continuity/screens/ContinuityScreen';
@@ -39,6 +40,7 @@ const NO_BACK_SWIPE = { gestureEnabled: false };
 export function RootNavigator(): ReactElement {
   const { colors } = useTheme();
   const { containerRef } = useAppNavigation();
+  const isMotionReduced = useReducedMotion();
   const navigationTheme = {
     ...DefaultTheme,
     dark: colors.isDark,
@@ -47,7 +49,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer ref={containerRef} theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         screenLayout={({ children }) => <FocusedWorldProvider>{children}</FocusedWorldProvider>}
       >
         <Stack.Screen name="WorldList" component={WorldListRoute} />
