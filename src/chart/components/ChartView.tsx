@@ -54,7 +54,7 @@ export function ChartView({ filterState }: { filterState: ChartFilterState }): R
               tipId="chart"
               icon={Pointer}
               title="Connect two characters"
-              message="Hold one, then the other. Drag to move them."
+              message="Hold one, then the other. Drag to move."
             />
           )}
           <YearControl />

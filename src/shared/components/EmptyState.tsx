@@ -26,7 +26,7 @@ export function EmptyState({
       <Text role="heading" style={tw`type-title text-center text-[24px] leading-[30px]`}>
         {title}
       </Text>
-      <Text style={tw`type-body text-center text-secondary`}>{message}</Text>
+      <Text style={tw`type-body px-2 text-center text-secondary`}>{message}</Text>
       {children && <View style={tw`gap-3 pt-3`}>{children}</View>}
     </View>
   );

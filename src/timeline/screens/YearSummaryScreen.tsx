@@ -2,6 +2,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapIcon from 'lucide-react-native/icons/map';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { getYearSummary } from '../../domain/timeline/yearSummary';
 import { formatYear } from '../../domain/years';
@@ -15,12 +16,14 @@ import { VirtualList } from '../../shared/layout/VirtualList';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { useAppNavigation, useWorldStore } from '../../shared/state/appContext';
 import { useWorld } from '../../shared/state/useWorld';
+import { useTheme } from '../../shared/theme/useTheme';
 import { YearSummaryHeader } from '../components/YearSummaryHeader';
 import { YearSummaryRow } from '../components/YearSummaryRow';
 import { listSummaryRows } from '../utils/summaryRows';
 
 export function YearSummaryScreen({ route }: StackScreenProps<'YearSummary'>): ReactElement {
   const { year } = route.params;
+  const { tw } = useTheme();
   const world = useWorld();
   const selectYear = useWorldStore((state) => state.selectYear);
   const { popToTab } = useAppNavigation();
@@ -46,11 +49,13 @@ export function YearSummaryScreen({ route }: StackScreenProps<'YearSummary'>): R
         ItemSeparatorComponent={null}
         ListHeaderComponent={<YearSummaryHeader summary={summary} year={year} />}
         ListEmptyComponent={
-          <EmptyState
-            illustration={<IconBadge icon={CalendarOff} size={64} />}
-            title="A quiet year"
-            message="No event, life or organisation reaches this year yet."
-          />
+          <View style={tw`pt-12`}>
+            <EmptyState
+              illustration={<IconBadge icon={CalendarOff} size={64} />}
+              title="A quiet year"
+              message="No event, life or organisation reaches this year yet."
+            />
+          </View>
         }
       />
       <ScreenFooter>
