@@ -86,8 +86,6 @@ test('new entries', async ({ app, page, captureScreen }) => {
   await expect(editor.getButton('The Meres')).toBeVisible();
   await captureScreen('editor-map-picker');
   await editor.getButton('The Meres').tap();
-  await editor.getButton('Save and add another').scrollIntoViewIfNeeded();
-  await captureScreen('editor-new-end');
   await app.setConditions({ writeDelayMs: 60_000 });
   await editor.getButton('Save').tap();
   await captureScreen('editor-saving');
