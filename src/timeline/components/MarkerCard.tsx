@@ -41,7 +41,7 @@ export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardPr
         </Text>
       </View>
       {showsSummary && (
-        <Text numberOfLines={2} style={tw`type-secondary flex-1 pr-1`}>
+        <Text numberOfLines={2} style={tw`type-secondary w-70 pr-1`}>
           {entry.summary}
         </Text>
       )}
