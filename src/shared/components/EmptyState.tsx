@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
+import { useWidthClass } from '../layout/useWidthClass';
 import { useTheme } from '../theme/useTheme';
 
 interface EmptyStateProps {
@@ -20,8 +21,9 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { tw } = useTheme();
+  const gapClass = useWidthClass() === 'narrow' ? 'gap-1' : 'gap-2.5';
   return (
-    <View style={tw`w-full max-w-90 grow justify-center gap-2.5 self-center pb-12 pt-4`}>
+    <View style={tw.style('w-full max-w-90 grow justify-center self-center pb-12 pt-4', gapClass)}>
       <View style={tw`items-center pb-2`}>{illustration}</View>
       <Text role="heading" style={tw`type-title text-center text-[24px] leading-[30px]`}>
         {title}

@@ -16,6 +16,11 @@ interface MarkerCardProps extends MarkerText {
   yearText?: string;
 }
 
+/** Prevents a line break before the number that ends `text`, as in "aged 18". */
+function attachLastNumber(text: string): string {
+  return text.replace(/ (?=\d+$)/, '\u00A0');
+}
+
 /** A card that opens the detail screen of `entry`. */
 export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardProps): ReactElement {
   const { tw } = useTheme();
@@ -37,7 +42,7 @@ export function MarkerCard({ entry, label, detail, yearText = '' }: MarkerCardPr
         </Text>
         <Text style={tw`type-caption max-w-full`}>
           <Text style={tw.style(`font-bold text-${entry.type}-text`)}>{label}</Text>
-          {detail !== '' && ` · ${detail}`}
+          {detail !== '' && ` · ${attachLastNumber(detail)}`}
         </Text>
       </View>
       {showsSummary && (
