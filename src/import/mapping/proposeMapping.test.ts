@@ -90,6 +90,20 @@ describe('the proposed columns', () => {
   });
 });
 
+describe('unrecognised relationship columns', () => {
+  it('have the label in the middle when names recur in the third column', async () => {
+    const mapping = await proposeCsvMapping('Ada,mother of,Bo\nBo,rival of,Cy', 'relationship');
+
+    expect(listColumnTargets(mapping)).toEqual(['sourceName', 'label', 'targetName']);
+  });
+
+  it('have the label last when names recur in the second column', async () => {
+    const mapping = await proposeCsvMapping('Ada,Bo,mother of\nBo,Cy,rival of', 'relationship');
+
+    expect(listColumnTargets(mapping)).toEqual(['sourceName', 'targetName', 'label']);
+  });
+});
+
 describe('assignTarget', () => {
   it('takes a single-column target from its previous column', async () => {
     const mapping = await proposeCsvMapping('Name,Codename\nAda,Wren');

@@ -1,3 +1,4 @@
+import { toMatchKey } from '../../domain/text';
 import { collapseWhitespace } from '../reading/cellValues';
 import type { Spreadsheet, SpreadsheetRow } from '../reading/parseSpreadsheet';
 import {
@@ -11,6 +12,7 @@ import { assignTarget, findColumn, type Column, type Mapping } from './mapping';
 import { isGivenNameHeader, listRecognizedHeaders, toHeaderKey } from './recognizedHeaders';
 
 const SAMPLE_COUNT = 3;
+const COMPARED_ROW_COUNT = 500;
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Returns the letters with which a spreadsheet app names a column: A to Z, then AA. */
@@ -73,13 +75,30 @@ function assignByHeader(initialMapping: Mapping): Mapping {
   return mapping;
 }
 
+/** Detects rows such as "Ada, mother of, Bo": the names of the first column recur in the third. */
+function isLabelBetweenNames({ spreadsheet, columns }: Mapping): boolean {
+  const rows = spreadsheet.rows.slice(0, COMPARED_ROW_COUNT);
+  const [firstKeys = [], secondKeys = [], thirdKeys = []] = columns
+    .slice(0, 3)
+    .map(({ index }) => rows.map(({ cells }) => toMatchKey(cells[index] ?? '')));
+  const sourceKeys = new Set(firstKeys.filter((key) => key !== ''));
+  const countSourceKeys = (keys: string[]): number =>
+    keys.filter((key) => sourceKeys.has(key)).length;
+  return countSourceKeys(thirdKeys) > countSourceKeys(secondKeys);
+}
+
 /** Returns the targets that go to the first unassigned columns when no header claims them. */
 function listPositionalTargets(mapping: Mapping): ColumnTarget[] {
   if (mapping.rowType !== 'relationship') {
     return mapping.headerRow === null ? ['name'] : [];
   }
   const hasRecognizedName = findColumn(mapping, 'sourceName') ?? findColumn(mapping, 'targetName');
-  return hasRecognizedName ? [] : ['sourceName', 'targetName', 'label'];
+  if (hasRecognizedName) {
+    return [];
+  }
+  return isLabelBetweenNames(mapping)
+    ? ['sourceName', 'label', 'targetName']
+    : ['sourceName', 'targetName', 'label'];
 }
 
 export function proposeMapping(

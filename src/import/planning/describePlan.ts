@@ -7,7 +7,7 @@ import { quoteText, summarizeCells } from './rowReport';
 
 const COUNTED_RECORD_TYPES = [...ENTRY_TYPES, 'membership', 'link'] as const;
 
-/** Returns for example "a, b and c". Hermes has no `Intl.ListFormat`. */
+/** Returns for example "a, b and c". Hermes has no built-in list formatter. */
 function formatConjunction(parts: readonly string[]): string {
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
