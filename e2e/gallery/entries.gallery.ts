@@ -38,6 +38,10 @@ test('entry lists', async ({ app, page, captureScreen }) => {
   await expect(page.getByRole('button', { name: /^Aldric IV/ })).toBeVisible();
   await captureScreen('entry-list');
 
+  await tapButtons(page, 'More actions');
+  await captureScreen('entry-list-menu');
+  await tapButtons(page, 'Cancel');
+
   await page.getByRole('checkbox', { name: 'Tags' }).tap();
   await page.getByRole('checkbox', { name: /^north/ }).tap();
   await captureScreen('entry-list-tags');

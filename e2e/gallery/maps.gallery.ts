@@ -84,6 +84,11 @@ test('sample maps', async ({ app, page, touch, captureScreen }) => {
   await mapPage.getButton('Map actions').tap();
   await captureScreen('map-menu');
 
+  await mapPage.getButton('Rename').tap();
+  await captureScreen('map-rename');
+
+  await mapPage.getButton('Cancel').tap();
+  await mapPage.getButton('Map actions').tap();
   await mapPage.getButton('Replace image').tap();
   await captureScreen('map-replace-warning');
 
