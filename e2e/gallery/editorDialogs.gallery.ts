@@ -44,7 +44,7 @@ test('field template dialogs', async ({ app, page, captureScreen }) => {
   await tapButtons(page, 'Add field for characters');
   await captureScreen('field-templates-add');
 
-  await tapButtons(page, 'Cancel', /Fears/);
+  await tapButtons(page, 'Cancel', 'Rename Fears');
   await expect(page.getByText('Rename field')).toBeVisible();
   await captureScreen('field-templates-rename');
 });
