@@ -115,7 +115,7 @@ test('the timeline of a character has only its own markers', async ({ app, page 
   await page.getByRole('button', { name: 'More actions' }).tap();
   await page.getByRole('button', { name: 'Show on timeline' }).tap();
 
-  await expect(getMarkers(page)).toHaveText([/Born/, /Event · aged 30/, /Died · aged 60/]);
+  await expect(getMarkers(page)).toHaveText([/Born/, /Event · aged\s30/, /Died · aged\s60/]);
 });
 
 test.describe('the year view, opened from the summary of 120', () => {
